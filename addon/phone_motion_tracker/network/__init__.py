@@ -1,0 +1,1 @@
+"""Sockets, message validation and authorization. This package does not import bpy."""

@@ -14,7 +14,7 @@ export type LocalNetworkPermission = 'granted' | 'denied' | 'unknown';
 export interface NetworkService {
   getStatus(): Promise<NetworkStatus>;
   addStatusListener(listener: (status: NetworkStatus) => void): Unsubscribe;
-  /** Resolves to null when iOS withholds the name. It may never settle, so callers apply a timeout. */
+  /** Resolves to null when iOS withholds the name. It may never settle. */
   getNetworkName(): Promise<string | null>;
   getLocalNetworkPermission(address: SocketAddress): Promise<LocalNetworkPermission>;
 }

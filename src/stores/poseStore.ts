@@ -1,0 +1,137 @@
+import { EventEmitter } from 'eventemitter3';
+import { computed, makeAutoObservable, observableRef, reaction } from 'mobx';
+
+import type { AddonLink, PoseMessage } from '@/link/addonLink';
+import { MotionPipeline } from '@/motion/motionPipeline';
+import type { JoystickInput, MotionControls } from '@/motion/types';
+import type { Services } from '@/services';
+import type { Unsubscribe } from '@/services/subscription';
+import type { TrackerSample } from '@/services/tracker';
+
+import type { ConnectionStore } from './connectionStore';
+import type { ControlStore } from './controlStore';
+import type { LensStore } from './lensStore';
+import type { PhoneStore } from './phoneStore';
+import type { SettingsStore } from './settingsStore';
+import type { TrackerStore } from './trackerStore';
+
+const CENTERED_JOYSTICKS: JoystickInput = { dolly: 0, truck: 0, pedestal: 0, pan: 0 };
+
+interface Dependencies {
+  connection: ConnectionStore;
+  control: ControlStore;
+  lens: LensStore;
+  link: AddonLink;
+  phone: PhoneStore;
+  services: Services;
+  settings: SettingsStore;
+  tracker: TrackerStore;
+}
+
+/** Turns each tracker sample into a pose and sends it. Poses are not observable, so that one causes no render. */
+export class PoseStore {
+  isHolding = false;
+  /** The running AR session has produced a pose. */
+  hasPose = false;
+  private joysticks = CENTERED_JOYSTICKS;
+  #pipeline = new MotionPipeline();
+  #latestPose: PoseMessage | null = null;
+  #nextSequenceNumber = 0;
+  #recenterCount = 0;
+  readonly #events = new EventEmitter<{ pose: [PoseMessage] }>();
+  readonly #dependencies: Dependencies;
+
+  constructor(dependencies: Dependencies) {
+    this.#dependencies = dependencies;
+    makeAutoObservable<this, 'joysticks' | 'controls'>(
+      this,
+      { joysticks: observableRef, controls: computed({ keepAlive: true }) },
+      { autoBind: true },
+    );
+  }
+
+  private get controls(): MotionControls {
+    const { connection, phone, settings } = this.#dependencies;
+    const { sensitivity, smoothing, positionScale, rotationOnly, levelHorizon, moveSpeedMetersPerSecond } =
+      settings.values;
+    return {
+      orientation: phone.orientation,
+      sensitivity,
+      smoothing,
+      positionScale,
+      axisLocks: settings.preset.axisLocks,
+      rotationOnly,
+      levelHorizon,
+      // The operator gets the same framing back after reviewing a take.
+      hold: this.isHolding || connection.playback !== null,
+      joysticks: this.joysticks,
+      moveSpeedMetersPerSecond,
+    };
+  }
+
+  addSubscriptions(): Unsubscribe[] {
+    const { services, tracker } = this.#dependencies;
+    return [
+      services.tracker.addSampleListener(this.processSample),
+      reaction(() => tracker.isScreenOpen, this.resetPipeline),
+      reaction(() => tracker.isSessionRunning && !tracker.isInterrupted, this.handleSessionChange),
+    ];
+  }
+
+  addPoseListener(listener: (pose: PoseMessage) => void): Unsubscribe {
+    this.#events.on('pose', listener);
+    return () => void this.#events.off('pose', listener);
+  }
+
+  getLatestPose(): PoseMessage | null {
+    return this.#latestPose;
+  }
+
+  recenterCamera(): void {
+    this.#pipeline.recenter();
+    this.#recenterCount += 1;
+  }
+
+  setHolding(isHolding: boolean): void {
+    this.isHolding = isHolding;
+  }
+
+  setJoysticks(changes: Partial<JoystickInput>): void {
+    this.joysticks = { ...this.joysticks, ...changes };
+  }
+
+  private resetPipeline(): void {
+    this.#pipeline = new MotionPipeline();
+    this.#recenterCount = 0;
+  }
+
+  private handleSessionChange(): void {
+    this.#pipeline.markDiscontinuity();
+    this.#latestPose = null;
+    this.hasPose = false;
+    this.isHolding = false;
+    this.joysticks = CENTERED_JOYSTICKS;
+  }
+
+  private processSample(sample: TrackerSample): void {
+    const { control, lens, link, settings } = this.#dependencies;
+    const { timestampSeconds } = sample;
+    const isNewSample = timestampSeconds > (this.#latestPose?.timestampSeconds ?? -Infinity);
+    const cameraPose = isNewSample ? this.#pipeline.processSample(sample, this.controls) : null;
+    if (!cameraPose) return;
+
+    const pose: PoseMessage = {
+      sequenceNumber: this.#nextSequenceNumber++,
+      timestampSeconds,
+      position: cameraPose.position,
+      rotation: cameraPose.rotation,
+      focalLengthMm: settings.values.focalLengthMm,
+      recenterCount: this.#recenterCount,
+      ...lens.getPoseValues(timestampSeconds),
+    };
+    if (control.hasControl) link.sendPose(pose);
+    this.#latestPose = pose;
+    this.hasPose = true;
+    this.#events.emit('pose', pose);
+  }
+}

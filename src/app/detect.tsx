@@ -1,0 +1,1 @@
+export { DetectScreen as default } from '@/screens/detect/DetectScreen';

@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/theme';
+
+/** Returns the margin that keeps content inside the safe area and at a readable width. */
+function useHorizontalMargin(): number {
+  const { width } = useSafeAreaFrame();
+  const { left, right } = useSafeAreaInsets();
+  return Math.max(Math.max(left, right) + spacing.lg, (width - sizes.maxContentWidth) / 2);
+}
+
+/** Returns the props of a screen's scroll view, which must be its first native view for the large title to collapse. */
+export function useScreenScrollProps() {
+  const { bottom } = useSafeAreaInsets();
+  const paddingHorizontal = useHorizontalMargin();
+  return {
+    automaticallyAdjustKeyboardInsets: true,
+    contentInsetAdjustmentBehavior: 'automatic',
+    keyboardDismissMode: 'interactive',
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [styles.content, { paddingHorizontal, paddingBottom: Math.max(bottom, spacing.lg) }],
+  } satisfies ScrollViewProps;
+}
+
+function Footer({ children }: PropsWithChildren) {
+  const { width, height } = useSafeAreaFrame();
+  const { bottom } = useSafeAreaInsets();
+  const paddingHorizontal = useHorizontalMargin();
+  return (
+    <View
+      style={[
+        styles.footer,
+        width > height && styles.landscapeFooter,
+        { paddingHorizontal, paddingBottom: Math.max(bottom, spacing.md) },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface ScreenProps extends PropsWithChildren {
+  /** Buttons that stay under the thumb while the content scrolls, the main one first. */
+  footer?: ReactNode;
+}
+
+export function Screen({ footer, children }: ScreenProps) {
+  const scrollProps = useScreenScrollProps();
+  return (
+    <>
+      <ScrollView {...scrollProps}>{children}</ScrollView>
+      {footer && <Footer>{footer}</Footer>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  landscapeFooter: { flexDirection: 'row-reverse' },
+});

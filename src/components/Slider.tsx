@@ -1,0 +1,79 @@
+import NativeSlider from '@react-native-community/slider';
+import { StyleSheet, View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { clamp, round } from 'remeda';
+
+import { colors, sizes, spacing } from '@/theme';
+
+import { Text } from './Text';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_STEP_COUNT = 20;
+/** UISlider reports single-precision values, such as 0.30000001 for 0.3. */
+const VALUE_DECIMAL_COUNT = 4;
+
+interface SliderProps {
+  label: string;
+  value: number;
+  /** `value` as it is shown and spoken. */
+  valueText: string;
+  min: number;
+  max: number;
+  step: number;
+  onValueChange: (value: number) => void;
+  /** Omits the line with `label` and `valueText`. */
+  trackOnly?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Slider({ label, value, valueText, min, max, step, onValueChange, trackOnly, style }: SliderProps) {
+  function changeValue(newValue: number): void {
+    onValueChange(clamp(round(newValue, VALUE_DECIMAL_COUNT), { min, max }));
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const distance = step * Math.max(1, Math.round((max - min) / step / ACCESSIBILITY_STEP_COUNT));
+    changeValue(nativeEvent.actionName === 'increment' ? value + distance : value - distance);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityLabel={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={style}
+    >
+      {!trackOnly && (
+        <View style={styles.header}>
+          <Text variant="subheadline" maxFontSizeMultiplier={1.5} style={styles.label}>
+            {label}
+          </Text>
+          <Text variant="label" color="accent" tabular maxFontSizeMultiplier={1.5}>
+            {valueText}
+          </Text>
+        </View>
+      )}
+      <NativeSlider
+        aria-hidden
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        onValueChange={changeValue}
+        tapToSeek
+        minimumTrackTintColor={colors.text}
+        maximumTrackTintColor={colors.controlSelected}
+        thumbTintColor={colors.text}
+        style={styles.track}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  label: { flex: 1 },
+  track: { height: sizes.touchTarget },
+});

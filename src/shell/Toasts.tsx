@@ -1,0 +1,109 @@
+import { usePathname } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { Notice } from '@/stores/noticeStore';
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { useServices, useStores } from './appContext';
+
+const APPEARANCES = {
+  success: { icon: CircleCheck, color: 'success', durationMs: 3000 },
+  info: { icon: Info, color: 'text', durationMs: 4000 },
+  error: { icon: CircleAlert, color: 'dangerText', durationMs: 8000 },
+} as const;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+/** Clears the navigation bar, and Tracking's readouts in landscape. */
+const TOP_BAR_HEIGHT = 64;
+/** In portrait, Tracking's status is under its timecode. */
+const PORTRAIT_TRACKING_TOP_BAR_HEIGHT = 108;
+/** Fits between Tracking's side controls on the smallest phone in landscape. */
+const MAX_WIDTH = 351;
+
+function NoticeToast({ props: notice, isVisible, hide }: ToastConfigParams<Notice>) {
+  const { width, height } = useSafeAreaFrame();
+  const { top } = useSafeAreaInsets();
+  const isPortraitTracking = usePathname() === '/tracking' && height > width;
+  const marginTop = top + (isPortraitTracking ? PORTRAIT_TRACKING_TOP_BAR_HEIGHT : TOP_BAR_HEIGHT);
+  const { icon, color } = APPEARANCES[notice.kind];
+
+  function retryOperation(): void {
+    hide();
+    notice.onRetry?.();
+  }
+
+  return (
+    <View aria-hidden={!isVisible} style={[styles.toast, { marginTop }]}>
+      <Icon icon={icon} color={color} />
+      <View accessible role="alert" style={styles.text}>
+        <Text variant="label" maxFontSizeMultiplier={1.5}>
+          {notice.title}
+        </Text>
+        {notice.message !== undefined && (
+          <Text variant="footnote" color="textSecondaryOnGlass" numberOfLines={4} maxFontSizeMultiplier={1.5}>
+            {notice.message}
+          </Text>
+        )}
+      </View>
+      {notice.onRetry && <Button label="Retry" variant="primary" onPress={retryOperation} />}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  notice: (parameters) => <NoticeToast {...parameters} />,
+  // The library renders its default type until the first toast.
+  success: () => null,
+};
+
+/** Shows each notice above every screen and sheet. */
+export const Toasts = observer(function Toasts() {
+  const { haptics } = useServices();
+  const { notices, phone } = useStores();
+  const notice = notices.latestNotice;
+
+  useEffect(() => {
+    if (!notice) return;
+    Toast.show({ type: 'notice', props: notice, visibilityTime: APPEARANCES[notice.kind].durationMs });
+    AccessibilityInfo.announceForAccessibility([notice.title, notice.message].filter(Boolean).join('. '));
+    if (notice.kind !== 'info') haptics.playFeedback(notice.kind);
+  }, [haptics, notice]);
+
+  return (
+    <View style={styles.overlay}>
+      {/* By default, the overlay hides everything under it from VoiceOver. */}
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+        <Toast config={TOAST_CONFIG} topOffset={0} animationConfig={phone.reduceMotion ? NO_ANIMATION : undefined} />
+      </FullWindowOverlay>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  toast: {
+    maxWidth: MAX_WIDTH,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.panel,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.control,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.5)',
+  },
+  text: { flexShrink: 1 },
+});

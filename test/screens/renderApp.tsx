@@ -1,0 +1,82 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { Fragment } from 'react';
+
+import { AppContext } from '@/shell/appContext';
+import type { ProfileFields } from '@/storage/profile';
+import { loadStores, type Stores } from '@/stores/loadStores';
+
+import { FakeAddon } from '../fakes/addon/fakeAddon';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+
+export const STUDIO_PROFILE: ProfileFields = { name: 'Studio PC', host: '192.168.1.20', port: 9000, transport: 'auto' };
+/** Covers a handshake or a command, and the scene update that follows it. */
+const ROUND_TRIP_MS = 200;
+
+interface AppOptions {
+  route?: string;
+  services?: FakeServices;
+  addonOptions?: ConstructorParameters<typeof FakeAddon>[1];
+  profiles?: ProfileFields[];
+}
+
+let activeStores: Stores | undefined;
+
+afterEach(async () => {
+  await act(() => activeStores?.dispose());
+  jest.clearAllTimers();
+});
+
+export function advanceTime(durationMs = ROUND_TRIP_MS) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs `action` outside the interface, on a fake or a store, and lets its effects reach the screen. */
+export async function runAction(action: () => unknown) {
+  await act(() => void action());
+  await advanceTime();
+}
+
+export async function pressButton(name: string | RegExp, role = 'button') {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+/** Renders the real routes on fake timers, with a started add-on at the address of `STUDIO_PROFILE`. */
+export async function renderApp({
+  route = '/',
+  services = createFakeServices(),
+  addonOptions,
+  profiles = [],
+}: AppOptions = {}) {
+  jest.useFakeTimers();
+  const stores = await loadStores(services);
+  activeStores = stores;
+  profiles.forEach(stores.profiles.createProfile);
+  // renderRouter installs a new clock, which drops pending timers.
+  await stores.flushStorage();
+
+  const contextValue = { services, stores, Wrapper: Fragment };
+  const { getPathname } = await renderRouter('src/app', {
+    initialUrl: route,
+    wrapper: ({ children }) => <AppContext value={contextValue}>{children}</AppContext>,
+  });
+  const addon = new FakeAddon(services.sockets, addonOptions);
+  await runAction(() => addon.start());
+  return { addon, services, stores, getPathname };
+}
+
+/** Connects to `STUDIO_PROFILE`, then opens `route` on top of Connections. */
+export async function renderConnectedApp({
+  route = '/tracking',
+  profiles = [STUDIO_PROFILE],
+  ...options
+}: AppOptions = {}) {
+  const app = await renderApp({ profiles, ...options });
+  await runAction(() => app.stores.connection.connectProfile(app.stores.profiles.all[0].id));
+  await runAction(() => router.push(route));
+  return app;
+}
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;

@@ -12,6 +12,8 @@ bl_info = {
     "location": "3D Viewport > Sidebar > Phone Camera",
     "category": "Camera",
 }
+# Blender deletes bl_info from an extension after importing it.
+VERSION = "1.0.0"
 
 # Blender installs the wheels of an extension itself. A legacy add-on imports them in place.
 if not __name__.startswith("bl_ext."):

@@ -2,24 +2,32 @@
 
 import bpy
 
-from . import scene_registration
+from . import qr_icon, scene_registration, server_operators, server_panels, server_runtime
+from .preferences import ServerPreferences
 
-
-class PHONE_MOTION_TRACKER_PT_main(bpy.types.Panel):
-    bl_label = "Phone Camera"
-    bl_category = "Phone Camera"
-    bl_space_type = "VIEW_3D"
-    bl_region_type = "UI"
-
-    def draw(self, context: bpy.types.Context) -> None:
-        pass
+register_server_classes, unregister_server_classes = bpy.utils.register_classes_factory(
+    (
+        ServerPreferences,
+        *server_operators.CLASSES,
+        server_panels.PHONE_MOTION_TRACKER_MT_addresses,
+        server_panels.PHONE_MOTION_TRACKER_PT_main,
+        server_panels.PHONE_MOTION_TRACKER_PT_pairing,
+    )
+)
 
 
 def register() -> None:
-    bpy.utils.register_class(PHONE_MOTION_TRACKER_PT_main)
+    qr_icon.register()
+    # Sub-panels appear in the order of their registration.
+    register_server_classes()
     scene_registration.register()
+    bpy.utils.register_class(server_panels.PHONE_MOTION_TRACKER_PT_devices)
 
 
 def unregister() -> None:
+    # Stopping writes an open take, which needs the scene's properties.
+    server_runtime.stop_server()
+    bpy.utils.unregister_class(server_panels.PHONE_MOTION_TRACKER_PT_devices)
     scene_registration.unregister()
-    bpy.utils.unregister_class(PHONE_MOTION_TRACKER_PT_main)
+    unregister_server_classes()
+    qr_icon.unregister()

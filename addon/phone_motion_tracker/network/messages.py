@@ -1,4 +1,4 @@
-"""Validated messages that reach the scene. docs/protocol.md describes their wire format."""
+"""Validated messages from the app. docs/protocol.md describes their wire format."""
 
 from dataclasses import dataclass
 
@@ -123,3 +123,48 @@ SceneCommand = (
     | SelectCamera
     | CreateCamera
 )
+
+
+@dataclass(frozen=True)
+class AcquireControl:
+    stream_id: str
+
+
+@dataclass(frozen=True)
+class ReleaseControl:
+    pass
+
+
+@dataclass(frozen=True)
+class StartPreview:
+    long_side_pixels: int
+
+
+@dataclass(frozen=True)
+class StopPreview:
+    pass
+
+
+Command = SceneCommand | AcquireControl | ReleaseControl | StartPreview | StopPreview
+
+
+@dataclass(frozen=True)
+class Hello:
+    supports_extension: bool
+    device_name: str | None = None
+    token: str | None = None
+    pairing_code: str | None = None
+    discovery_only: bool = False
+
+
+@dataclass(frozen=True)
+class Ping:
+    ping_number: int
+
+
+@dataclass(frozen=True)
+class PreviewAck:
+    frame_id: int
+
+
+SessionMessage = Pose | Command | Ping | PreviewAck

@@ -7,6 +7,7 @@ import { createFailureNotice } from './commandFailures';
 import type { ConnectionStore } from './connectionStore';
 import type { LensStore } from './lensStore';
 import type { NoticeStore } from './noticeStore';
+import { STORE_OPTIONS } from './storeOptions';
 
 interface Dependencies {
   connection: ConnectionStore;
@@ -17,15 +18,12 @@ interface Dependencies {
 
 /** The scene's cameras. Each command resolves to whether it succeeded. */
 export class CameraStore {
-  readonly #dependencies: Dependencies;
-
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable(this, { cameraNames: computedStruct }, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable(this, { cameraNames: computedStruct }, STORE_OPTIONS);
   }
 
   get cameraNames(): readonly string[] {
-    return this.#dependencies.connection.scene?.cameraNames ?? [];
+    return this.dependencies.connection.scene?.cameraNames ?? [];
   }
 
   selectCamera(cameraName: string): Promise<boolean> {
@@ -37,7 +35,7 @@ export class CameraStore {
   }
 
   private async switchCamera(command: Command, failureTitle: string): Promise<boolean> {
-    const { lens, link, notices } = this.#dependencies;
+    const { lens, link, notices } = this.dependencies;
     // Reset first, so that no pose carries one camera's focus to the next.
     lens.resetValues();
     const result = await link.sendCommand(command);

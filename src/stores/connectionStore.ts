@@ -1,4 +1,4 @@
-import { compareStructural, computedStruct, makeAutoObservable, observableRef, observableStruct, reaction } from 'mobx';
+import { compareStructural, computedStruct, makeAutoObservable, observableStruct, reaction } from 'mobx';
 import { isDeepEqual } from 'remeda';
 
 import type { AddonLink, LinkIssue, LinkState, LinkStatistics, LinkTarget } from '@/link/addonLink';
@@ -13,6 +13,7 @@ import type { Take } from '@/storage/take';
 import type { PhoneStore } from './phoneStore';
 import type { ProfileStore } from './profileStore';
 import type { SettingsStore } from './settingsStore';
+import { STORE_OPTIONS } from './storeOptions';
 
 export type ConnectionIssue = LinkIssue | 'wifiOff' | 'differentNetwork';
 
@@ -37,20 +38,14 @@ export class ConnectionStore {
   private pairingCode: string | undefined = undefined;
   /** The network on which the add-on last answered, which can be a hotspot or a routed subnet. */
   private workingNetwork: NetworkStatus | null = null;
-  readonly #dependencies: Dependencies;
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
+  constructor(private readonly dependencies: Dependencies) {
     this.state = dependencies.link.getState();
-    makeAutoObservable(
-      this,
-      { state: observableRef, statistics: observableStruct, scene: observableRef, playback: computedStruct },
-      { autoBind: true },
-    );
+    makeAutoObservable(this, { statistics: observableStruct, playback: computedStruct }, STORE_OPTIONS);
   }
 
   get profile(): ConnectionProfile | null {
-    return this.#dependencies.profiles.getProfile(this.profileId);
+    return this.dependencies.profiles.getProfile(this.profileId);
   }
 
   get isLive(): boolean {
@@ -87,7 +82,7 @@ export class ConnectionStore {
   }
 
   get issue(): ConnectionIssue | null {
-    const { network } = this.#dependencies.phone;
+    const { network } = this.dependencies.phone;
     if (isDeepEqual(network, this.workingNetwork)) return this.state.issue;
     if (!network.wifiConnected) return 'wifiOff';
     const isOtherSubnet = this.profile && network.ipAddress && !isSameSubnet(network.ipAddress, this.profile.host);
@@ -95,7 +90,7 @@ export class ConnectionStore {
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { link } = this.#dependencies;
+    const { link } = this.dependencies;
     return [
       link.addListener('state', this.setState),
       link.addListener('scene', this.setScene),
@@ -118,7 +113,7 @@ export class ConnectionStore {
     this.profileId = profileId;
     this.pairingCode = pairingCode;
     this.workingNetwork = null;
-    this.#dependencies.settings.setOptions({ activeProfileId: profileId });
+    this.dependencies.settings.setOptions({ activeProfileId: profileId });
     if (isDeepEqual(previousTarget, this.getTarget())) this.applyTarget(previousTarget);
   }
 
@@ -128,19 +123,19 @@ export class ConnectionStore {
   }
 
   private getTarget(): LinkTarget | null {
-    const { phone, services } = this.#dependencies;
+    const { phone, services } = this.dependencies;
     if (!this.profile || !phone.isForeground) return null;
     const { host, port, transport, token } = this.profile;
     return { host, port, transport, token, deviceName: services.system.deviceName, pairingCode: this.pairingCode };
   }
 
   private applyTarget(target: LinkTarget | null): void {
-    if (target) this.#dependencies.link.connect(target);
-    else this.#dependencies.link.disconnect();
+    if (target) this.dependencies.link.connect(target);
+    else this.dependencies.link.disconnect();
   }
 
   private setState(state: LinkState): void {
-    const { phone, profiles } = this.#dependencies;
+    const { phone, profiles } = this.dependencies;
     const wasAnswered = this.isAnswered;
     const wasLive = this.isLive;
     this.state = state;

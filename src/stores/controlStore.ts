@@ -6,6 +6,7 @@ import type { Unsubscribe } from '@/services/subscription';
 
 import type { ConnectionStore } from './connectionStore';
 import { repeatCommand } from './repeatCommand';
+import { STORE_OPTIONS } from './storeOptions';
 import type { TrackerStore } from './trackerStore';
 
 /** Why the phone cannot move Blender's camera. */
@@ -23,23 +24,21 @@ interface Dependencies {
 export class ControlStore {
   private isAcquired = false;
   /** One stream for each opening of the screen, so that a reconnect resumes it. */
-  #streamId: string | null = null;
-  #cancelAcquisition: (() => void) | null = null;
-  readonly #dependencies: Dependencies;
+  private streamId: string | null = null;
+  private cancelAcquisition: (() => void) | null = null;
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable(this, {}, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   /** A base add-on follows any pose, without acquisition. */
   get hasControl(): boolean {
-    const { connection } = this.#dependencies;
+    const { connection } = this.dependencies;
     return connection.supportsExtension ? this.isAcquired : connection.isLive;
   }
 
   get blocker(): ControlBlocker | null {
-    const { isLive, cameraName, playback, scene } = this.#dependencies.connection;
+    const { isLive, cameraName, playback, scene } = this.dependencies.connection;
     if (!isLive) return 'notLive';
     // A base add-on reports its camera only in hello_ack, which can be outdated.
     if (!scene) return null;
@@ -51,12 +50,12 @@ export class ControlStore {
   }
 
   private get needsAcquisition(): boolean {
-    const { connection, tracker } = this.#dependencies;
+    const { connection, tracker } = this.dependencies;
     return tracker.isScreenOpen && connection.supportsExtension && !connection.playback && !this.isAcquired;
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { connection, tracker } = this.#dependencies;
+    const { connection, tracker } = this.dependencies;
     return [
       reaction(() => this.needsAcquisition, this.updateAcquisition),
       reaction(
@@ -71,23 +70,23 @@ export class ControlStore {
           if (owner !== 'self') this.setAcquired(false);
         },
       ),
-      () => this.#cancelAcquisition?.(),
+      () => this.cancelAcquisition?.(),
     ];
   }
 
   private updateAcquisition(needsAcquisition: boolean): void {
-    const { link, services } = this.#dependencies;
-    this.#cancelAcquisition?.();
+    const { link, services } = this.dependencies;
+    this.cancelAcquisition?.();
     if (!needsAcquisition) return;
-    this.#streamId ??= services.system.createUuid();
-    this.#cancelAcquisition = repeatCommand(link, { type: 'acquireControl', streamId: this.#streamId }, () =>
+    this.streamId ??= services.system.createUuid();
+    this.cancelAcquisition = repeatCommand(link, { type: 'acquireControl', streamId: this.streamId }, () =>
       this.setAcquired(true),
     );
   }
 
   private releaseControl(): void {
-    if (this.#streamId !== null) void this.#dependencies.link.sendCommand({ type: 'releaseControl' });
-    this.#streamId = null;
+    if (this.streamId !== null) void this.dependencies.link.sendCommand({ type: 'releaseControl' });
+    this.streamId = null;
     this.isAcquired = false;
   }
 

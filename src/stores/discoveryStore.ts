@@ -1,14 +1,16 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import { unique } from 'remeda';
 
 import { DEFAULT_PORT } from '@/link/constants';
 import { scanForComputers, type DiscoveredComputer } from '@/link/discovery';
+import { Timer } from '@/link/timer';
 import type { Services } from '@/services';
 import type { Unsubscribe } from '@/services/subscription';
 import type { ConnectionProfile } from '@/storage/profile';
 
 import type { PhoneStore } from './phoneStore';
 import type { ProfileStore } from './profileStore';
+import { STORE_OPTIONS } from './storeOptions';
 
 /** Two announcement intervals. */
 const SCAN_DURATION_MS = 4000;
@@ -29,40 +31,38 @@ interface Dependencies {
 export class DiscoveryStore {
   isScanning = false;
   private computers: readonly DiscoveredComputer[] = [];
-  #cancelScan: Unsubscribe | null = null;
-  #timer: ReturnType<typeof setTimeout> | undefined;
-  readonly #dependencies: Dependencies;
+  private cancelScan: Unsubscribe | null = null;
+  private readonly timer = new Timer();
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable<this, 'computers'>(this, { computers: observableRef }, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   get results(): DiscoveryResult[] {
     return this.computers.map((computer) => {
-      const savedProfile = this.#dependencies.profiles.findComputerProfile(computer);
+      const savedProfile = this.dependencies.profiles.findComputerProfile(computer);
       return { computer, savedProfile, hasMoved: savedProfile !== null && savedProfile.host !== computer.host };
     });
   }
 
   startScan(): void {
-    const { phone, profiles, services } = this.#dependencies;
+    const { phone, profiles, services } = this.dependencies;
     this.stopScan();
     this.computers = [];
     this.isScanning = true;
     const ports = unique([DEFAULT_PORT, ...profiles.all.map((profile) => profile.port)]);
-    this.#cancelScan = scanForComputers(
+    this.cancelScan = scanForComputers(
       services.sockets,
       { phoneIpAddress: phone.network.ipAddress, ports },
       this.addComputer,
     );
-    this.#timer = setTimeout(this.stopScan, SCAN_DURATION_MS);
+    this.timer.startTimeout(this.stopScan, SCAN_DURATION_MS);
   }
 
   stopScan(): void {
-    clearTimeout(this.#timer);
-    this.#cancelScan?.();
-    this.#cancelScan = null;
+    this.timer.cancel();
+    this.cancelScan?.();
+    this.cancelScan = null;
     this.isScanning = false;
   }
 

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { makeAutoObservable, reaction } from 'mobx';
 import { clamp } from 'remeda';
 
 import type { AddonLink, PoseMessage } from '@/link/addonLink';
@@ -11,6 +11,7 @@ import { createFailureNotice } from './commandFailures';
 import type { ConnectionStore } from './connectionStore';
 import { FocusRack } from './focusRack';
 import type { NoticeStore } from './noticeStore';
+import { STORE_OPTIONS } from './storeOptions';
 import type { TrackerStore } from './trackerStore';
 
 export const MANUAL_FOCUS_RANGE_METERS: NumberRange = { min: 0.1, max: 1000 };
@@ -32,26 +33,24 @@ interface Dependencies {
 /** Focus and iris. Each is the Blender camera's own value until the operator sets it. */
 export class LensStore {
   private operatorValues: LensValues = {};
-  #rack: FocusRack | null = null;
-  #lastRackDistanceMeters: number | null = null;
-  #lastCameraName: string | null = null;
-  readonly #dependencies: Dependencies;
+  private rack: FocusRack | null = null;
+  private lastRackDistanceMeters: number | null = null;
+  private lastCameraName: string | null = null;
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable<this, 'operatorValues'>(this, { operatorValues: observableRef }, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   get focusDistanceMeters(): number | null {
-    return this.operatorValues.focusDistanceMeters ?? this.#dependencies.connection.scene?.focusDistanceMeters ?? null;
+    return this.operatorValues.focusDistanceMeters ?? this.dependencies.connection.scene?.focusDistanceMeters ?? null;
   }
 
   get fStop(): number | null {
-    return this.operatorValues.fStop ?? this.#dependencies.connection.scene?.fStop ?? null;
+    return this.operatorValues.fStop ?? this.dependencies.connection.scene?.fStop ?? null;
   }
 
   get depthOfFieldEnabled(): boolean {
-    return this.operatorValues.depthOfFieldEnabled ?? this.#dependencies.connection.scene?.depthOfFieldEnabled ?? false;
+    return this.operatorValues.depthOfFieldEnabled ?? this.dependencies.connection.scene?.depthOfFieldEnabled ?? false;
   }
 
   /** Blender allows a focus distance of 0, which the protocol does not. */
@@ -60,7 +59,7 @@ export class LensStore {
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { connection, tracker } = this.#dependencies;
+    const { connection, tracker } = this.dependencies;
     return [
       reaction(() => tracker.isScreenOpen, this.resetValues),
       reaction(() => connection.cameraName, this.handleCameraChange),
@@ -69,9 +68,9 @@ export class LensStore {
 
   /** Returns the lens fields of the pose that was captured at `timestampSeconds`. */
   getPoseValues(timestampSeconds: number): LensValues {
-    if (!this.#rack) return this.operatorValues;
-    this.#lastRackDistanceMeters = this.#rack.getDistanceMeters(timestampSeconds);
-    return { ...this.operatorValues, focusDistanceMeters: this.#lastRackDistanceMeters };
+    if (!this.rack) return this.operatorValues;
+    this.lastRackDistanceMeters = this.rack.getDistanceMeters(timestampSeconds);
+    return { ...this.operatorValues, focusDistanceMeters: this.lastRackDistanceMeters };
   }
 
   setFocusDistance(distanceMeters: number): void {
@@ -97,7 +96,7 @@ export class LensStore {
 
   /** Focuses at the real distance under a point of the phone's camera view. */
   async focusOnPhonePoint(point: NormalizedPoint): Promise<FocusResult> {
-    const depthMeters = await this.#dependencies.services.tracker.measureDepth(point);
+    const depthMeters = await this.dependencies.services.tracker.measureDepth(point);
     const result = await this.requestFocus(depthMeters || this.positiveFocusDistanceMeters);
     return result.status === 'focused' && !depthMeters ? { status: 'noSurface' } : result;
   }
@@ -108,8 +107,10 @@ export class LensStore {
   }
 
   private async requestFocus(focusDistanceMeters: number, normalizedPoint?: NormalizedPoint): Promise<FocusResult> {
-    const { link, notices } = this.#dependencies;
-    const result = await link.sendCommand({ type: 'focus', focusDistanceMeters, normalizedPoint, measureOnly: true });
+    const { connection, link, notices } = this.dependencies;
+    // A base add-on ignores the focus in poses, so it must apply the distance itself.
+    const measureOnly = connection.supportsExtension || undefined;
+    const result = await link.sendCommand({ type: 'focus', focusDistanceMeters, normalizedPoint, measureOnly });
     if (result.status === 'error' && result.errorCode === 'no_surface') return { status: 'noSurface' };
     if (result.status !== 'ok') {
       const retryFocus = (): void => void this.requestFocus(focusDistanceMeters, normalizedPoint);
@@ -117,21 +118,21 @@ export class LensStore {
       return { status: 'failed' };
     }
     const distanceMeters = result.focusDistanceMeters ?? focusDistanceMeters;
-    this.setRack(new FocusRack(this.#lastRackDistanceMeters ?? this.positiveFocusDistanceMeters, distanceMeters));
+    this.setRack(new FocusRack(this.lastRackDistanceMeters ?? this.positiveFocusDistanceMeters, distanceMeters));
     this.setValues({ focusDistanceMeters: distanceMeters, depthOfFieldEnabled: true });
     return { status: 'focused', distanceMeters };
   }
 
   private handleCameraChange(cameraName: string | null): void {
     // The name is null during a reconnect, which must not change the lens.
-    if (cameraName === null || cameraName === this.#lastCameraName) return;
-    this.#lastCameraName = cameraName;
+    if (cameraName === null || cameraName === this.lastCameraName) return;
+    this.lastCameraName = cameraName;
     this.resetValues();
   }
 
   private setRack(rack: FocusRack | null): void {
-    this.#rack = rack;
-    this.#lastRackDistanceMeters = null;
+    this.rack = rack;
+    this.lastRackDistanceMeters = null;
   }
 
   private setValues(changes: LensValues): void {

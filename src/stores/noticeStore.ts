@@ -1,7 +1,9 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import { isDeepEqual } from 'remeda';
 
 import type { StorageIssue } from '@/storage/versionedFile';
+
+import { STORE_OPTIONS } from './storeOptions';
 
 export interface Notice {
   kind: 'success' | 'info' | 'error';
@@ -18,7 +20,7 @@ export class NoticeStore {
   storageIssues: readonly StorageIssue[] = [];
 
   constructor() {
-    makeAutoObservable(this, { latestNotice: observableRef, storageIssues: observableRef }, { autoBind: true });
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   showNotice(notice: Notice): void {

@@ -6,6 +6,8 @@ import type { InterfaceOrientation } from '@/services/display';
 import type { NetworkStatus } from '@/services/network';
 import type { Unsubscribe } from '@/services/subscription';
 
+import { STORE_OPTIONS } from './storeOptions';
+
 /** The phone's system state, as observables. */
 export class PhoneStore {
   isForeground = true;
@@ -13,15 +15,13 @@ export class PhoneStore {
   orientation: InterfaceOrientation = 'portrait';
   reduceMotion = false;
   reduceTransparency = false;
-  readonly #services: Services;
 
-  constructor(services: Services) {
-    this.#services = services;
-    makeAutoObservable(this, { network: observableStruct }, { autoBind: true });
+  constructor(private readonly services: Services) {
+    makeAutoObservable(this, { network: observableStruct }, STORE_OPTIONS);
   }
 
   async loadState(): Promise<void> {
-    const { accessibility, display, network } = this.#services;
+    const { accessibility, display, network } = this.services;
     await Promise.all([
       network.getStatus().then(this.setNetwork),
       display.getOrientation().then(this.setOrientation),
@@ -30,7 +30,7 @@ export class PhoneStore {
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { accessibility, appState, display, network } = this.#services;
+    const { accessibility, appState, display, network } = this.services;
     return [
       appState.addForegroundListener(this.setForeground),
       network.addStatusListener(this.setNetwork),

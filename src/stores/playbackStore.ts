@@ -3,6 +3,7 @@ import { makeAutoObservable, reaction, when } from 'mobx';
 import type { AddonLink } from '@/link/addonLink';
 import type { Command } from '@/link/commands';
 import { COMMAND_TIMEOUT_MS } from '@/link/constants';
+import type { PreviewFrame } from '@/link/incomingMessages';
 import type { Unsubscribe } from '@/services/subscription';
 import type { Take } from '@/storage/take';
 
@@ -10,6 +11,7 @@ import { createFailureNotice } from './commandFailures';
 import type { ConnectionStore } from './connectionStore';
 import type { NoticeStore } from './noticeStore';
 import type { PreviewStore } from './previewStore';
+import { STORE_OPTIONS } from './storeOptions';
 import type { TakeStore } from './takeStore';
 import type { TrackerStore } from './trackerStore';
 
@@ -25,28 +27,26 @@ interface Dependencies {
 /** Plays a take in Blender. `ConnectionStore.playback` has the state that Blender reports. */
 export class PlaybackStore {
   /** The newest frame that the scrubber asked for, until Blender has accepted it. */
-  #seekFrame: number | null = null;
-  readonly #dependencies: Dependencies;
+  private seekFrame: number | null = null;
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable(this, {}, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   /** Null also while Blender plays a take that this phone does not list. */
   get take(): Take | null {
-    const { connection, takes } = this.#dependencies;
+    const { connection, takes } = this.dependencies;
     return connection.playback && takes.getTake(connection.playback.takeId);
   }
 
   get currentFrame(): number {
-    return this.#dependencies.connection.scene?.currentFrame ?? 0;
+    return this.dependencies.connection.scene?.currentFrame ?? 0;
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { connection, preview, tracker } = this.#dependencies;
+    const { connection, link, tracker } = this.dependencies;
     return [
-      reaction(() => preview.frame, this.saveMissingThumbnail),
+      link.addListener('previewFrame', this.saveMissingThumbnail),
       reaction(
         () => tracker.isScreenOpen,
         (isOpen) => {
@@ -58,7 +58,7 @@ export class PlaybackStore {
 
   /** Resolves to true once Blender reports that the take is playing. */
   async playTake(takeId: string): Promise<boolean> {
-    const { connection, preview } = this.#dependencies;
+    const { connection, preview } = this.dependencies;
     if (!(await this.sendCommand({ type: 'playTake', takeId, paused: false }))) return false;
     preview.setPrefersPhoneCamera(false);
     return when(() => connection.playback?.takeId === takeId, { timeout: COMMAND_TIMEOUT_MS }).then(
@@ -68,32 +68,32 @@ export class PlaybackStore {
   }
 
   async setPaused(paused: boolean): Promise<void> {
-    const { playback } = this.#dependencies.connection;
+    const { playback } = this.dependencies.connection;
     if (playback)
       await this.sendCommand({ type: 'playTake', takeId: playback.takeId, paused, frame: this.currentFrame });
   }
 
   /** Pauses at `frame`. One command is in flight at a time, so a drag builds no backlog in a slow scene. */
   async seekToFrame(frame: number): Promise<void> {
-    const { playback } = this.#dependencies.connection;
+    const { playback } = this.dependencies.connection;
     if (!playback) return;
-    const isSeeking = this.#seekFrame !== null;
-    this.#seekFrame = frame;
+    const isSeeking = this.seekFrame !== null;
+    this.seekFrame = frame;
     if (isSeeking) return;
 
     await this.sendCommand({ type: 'playTake', takeId: playback.takeId, paused: true, frame });
-    const newestFrame = this.#seekFrame;
-    this.#seekFrame = null;
+    const newestFrame = this.seekFrame;
+    this.seekFrame = null;
     if (newestFrame !== null && newestFrame !== frame) await this.seekToFrame(newestFrame);
   }
 
   async stopPlayback(): Promise<void> {
-    this.#seekFrame = null;
+    this.seekFrame = null;
     await this.sendCommand({ type: 'stopPlayback' });
   }
 
   private async sendCommand(command: Command): Promise<boolean> {
-    const { link, notices } = this.#dependencies;
+    const { link, notices } = this.dependencies;
     const result = await link.sendCommand(command);
     if (result.status !== 'ok') {
       const title = command.type === 'playTake' ? 'Couldn’t play the take' : 'Couldn’t go back to live';
@@ -103,12 +103,10 @@ export class PlaybackStore {
   }
 
   /** A take that was recorded without Blender's preview gets its thumbnail when it is first played. */
-  private saveMissingThumbnail(): void {
-    const { connection, preview, takes } = this.#dependencies;
-    const jpegBase64 = preview.getCurrentJpegBase64();
+  private saveMissingThumbnail({ jpegBase64 }: PreviewFrame): void {
+    const { connection, takes } = this.dependencies;
     // At the first frame, the preview can still show the live camera.
     const hasAdvanced = connection.playback !== null && this.currentFrame > connection.playback.startFrame;
-    if (jpegBase64 && hasAdvanced && this.take && !this.take.hasThumbnail)
-      takes.saveThumbnail(this.take.id, jpegBase64);
+    if (hasAdvanced && this.take && !this.take.hasThumbnail) takes.saveThumbnail(this.take.id, jpegBase64);
   }
 }

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'eventemitter3';
-import { computed, makeAutoObservable, observableRef, reaction } from 'mobx';
+import { computed, makeAutoObservable, reaction } from 'mobx';
 
 import type { AddonLink, PoseMessage } from '@/link/addonLink';
 import { MotionPipeline } from '@/motion/motionPipeline';
@@ -13,6 +13,7 @@ import type { ControlStore } from './controlStore';
 import type { LensStore } from './lensStore';
 import type { PhoneStore } from './phoneStore';
 import type { SettingsStore } from './settingsStore';
+import { STORE_OPTIONS } from './storeOptions';
 import type { TrackerStore } from './trackerStore';
 
 const CENTERED_JOYSTICKS: JoystickInput = { dolly: 0, truck: 0, pedestal: 0, pan: 0 };
@@ -34,24 +35,22 @@ export class PoseStore {
   /** The running AR session has produced a pose. */
   hasPose = false;
   private joysticks = CENTERED_JOYSTICKS;
-  #pipeline = new MotionPipeline();
-  #latestPose: PoseMessage | null = null;
-  #nextSequenceNumber = 0;
-  #recenterCount = 0;
-  readonly #events = new EventEmitter<{ pose: [PoseMessage] }>();
-  readonly #dependencies: Dependencies;
+  private pipeline = new MotionPipeline();
+  private latestPose: PoseMessage | null = null;
+  private nextSequenceNumber = 0;
+  private recenterCount = 0;
+  private readonly events = new EventEmitter<{ pose: [PoseMessage] }>();
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable<this, 'joysticks' | 'controls'>(
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable<this, 'controls' | 'latestPose' | 'nextSequenceNumber'>(
       this,
-      { joysticks: observableRef, controls: computed({ keepAlive: true }) },
-      { autoBind: true },
+      { controls: computed({ keepAlive: true }), latestPose: false, nextSequenceNumber: false },
+      STORE_OPTIONS,
     );
   }
 
   private get controls(): MotionControls {
-    const { connection, phone, settings } = this.#dependencies;
+    const { connection, phone, settings } = this.dependencies;
     const { sensitivity, smoothing, positionScale, rotationOnly, levelHorizon, moveSpeedMetersPerSecond } =
       settings.values;
     return {
@@ -70,7 +69,7 @@ export class PoseStore {
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { services, tracker } = this.#dependencies;
+    const { services, tracker } = this.dependencies;
     return [
       services.tracker.addSampleListener(this.processSample),
       reaction(() => tracker.isScreenOpen, this.resetPipeline),
@@ -79,17 +78,17 @@ export class PoseStore {
   }
 
   addPoseListener(listener: (pose: PoseMessage) => void): Unsubscribe {
-    this.#events.on('pose', listener);
-    return () => void this.#events.off('pose', listener);
+    this.events.on('pose', listener);
+    return () => void this.events.off('pose', listener);
   }
 
   getLatestPose(): PoseMessage | null {
-    return this.#latestPose;
+    return this.latestPose;
   }
 
   recenterCamera(): void {
-    this.#pipeline.recenter();
-    this.#recenterCount += 1;
+    this.pipeline.recenter();
+    this.recenterCount += 1;
   }
 
   setHolding(isHolding: boolean): void {
@@ -101,37 +100,37 @@ export class PoseStore {
   }
 
   private resetPipeline(): void {
-    this.#pipeline = new MotionPipeline();
-    this.#recenterCount = 0;
+    this.pipeline = new MotionPipeline();
+    this.recenterCount = 0;
   }
 
   private handleSessionChange(): void {
-    this.#pipeline.markDiscontinuity();
-    this.#latestPose = null;
+    this.pipeline.markDiscontinuity();
+    this.latestPose = null;
     this.hasPose = false;
     this.isHolding = false;
     this.joysticks = CENTERED_JOYSTICKS;
   }
 
   private processSample(sample: TrackerSample): void {
-    const { control, lens, link, settings } = this.#dependencies;
+    const { control, lens, link, settings } = this.dependencies;
     const { timestampSeconds } = sample;
-    const isNewSample = timestampSeconds > (this.#latestPose?.timestampSeconds ?? -Infinity);
-    const cameraPose = isNewSample ? this.#pipeline.processSample(sample, this.controls) : null;
+    const isNewSample = timestampSeconds > (this.latestPose?.timestampSeconds ?? -Infinity);
+    const cameraPose = isNewSample ? this.pipeline.processSample(sample, this.controls) : null;
     if (!cameraPose) return;
 
     const pose: PoseMessage = {
-      sequenceNumber: this.#nextSequenceNumber++,
+      sequenceNumber: this.nextSequenceNumber++,
       timestampSeconds,
       position: cameraPose.position,
       rotation: cameraPose.rotation,
       focalLengthMm: settings.values.focalLengthMm,
-      recenterCount: this.#recenterCount,
+      recenterCount: this.recenterCount,
       ...lens.getPoseValues(timestampSeconds),
     };
     if (control.hasControl) link.sendPose(pose);
-    this.#latestPose = pose;
+    this.latestPose = pose;
     this.hasPose = true;
-    this.#events.emit('pose', pose);
+    this.events.emit('pose', pose);
   }
 }

@@ -1,11 +1,13 @@
 import { computedStruct, makeAutoObservable, runInAction } from 'mobx';
 
+import { Timer } from '@/link/timer';
 import type { Services } from '@/services';
 
 import type { ConnectionStore } from './connectionStore';
 import type { PhoneStore } from './phoneStore';
 import { getPreflightResults, type PreflightResult } from './preflightChecks';
 import type { SettingsStore } from './settingsStore';
+import { STORE_OPTIONS } from './storeOptions';
 
 /** iOS sends no event when the operator answers the Local Network prompt. */
 const PERMISSION_POLL_INTERVAL_MS = 2000;
@@ -21,17 +23,15 @@ interface Dependencies {
 export class PreflightStore {
   private networkName: string | null = null;
   private isLocalNetworkDenied = false;
-  #permissionTimer: ReturnType<typeof setInterval> | undefined;
-  readonly #dependencies: Dependencies;
+  private readonly permissionTimer = new Timer();
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable(this, { results: computedStruct }, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable(this, { results: computedStruct }, STORE_OPTIONS);
   }
 
   /** Empty without a selected profile. */
   get results(): PreflightResult[] {
-    const { connection, phone, settings } = this.#dependencies;
+    const { connection, phone, settings } = this.dependencies;
     if (!connection.profile) return [];
     return getPreflightResults({
       profile: connection.profile,
@@ -50,11 +50,11 @@ export class PreflightStore {
 
   /** The first three checks pass exactly when the link is live, and the other two only warn. */
   get canContinue(): boolean {
-    return this.#dependencies.connection.isLive;
+    return this.dependencies.connection.isLive;
   }
 
   runChecks(profileId: string, pairingCode?: string): void {
-    const { connection, phone } = this.#dependencies;
+    const { connection, phone } = this.dependencies;
     this.stopChecks();
     this.networkName = null;
     this.isLocalNetworkDenied = false;
@@ -62,24 +62,24 @@ export class PreflightStore {
     void phone.loadState();
     void this.loadNetworkName();
     void this.loadLocalNetworkPermission();
-    this.#permissionTimer = setInterval(this.loadLocalNetworkPermission, PERMISSION_POLL_INTERVAL_MS);
+    this.permissionTimer.startInterval(this.loadLocalNetworkPermission, PERMISSION_POLL_INTERVAL_MS);
   }
 
   /** The link stays connected for the next screen. */
   stopChecks(): void {
-    clearInterval(this.#permissionTimer);
+    this.permissionTimer.cancel();
   }
 
   /** No check waits for the name, because the call may never settle. */
   private async loadNetworkName(): Promise<void> {
-    const networkName = await this.#dependencies.services.network.getNetworkName();
+    const networkName = await this.dependencies.services.network.getNetworkName();
     runInAction(() => {
       this.networkName = networkName;
     });
   }
 
   private async loadLocalNetworkPermission(): Promise<void> {
-    const { connection, services } = this.#dependencies;
+    const { connection, services } = this.dependencies;
     const permission =
       connection.profile && !connection.isAnswered
         ? await services.network.getLocalNetworkPermission(connection.profile)

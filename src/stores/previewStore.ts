@@ -1,13 +1,15 @@
-import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { makeAutoObservable, reaction } from 'mobx';
 
 import type { AddonLink } from '@/link/addonLink';
 import type { PreviewFrame } from '@/link/incomingMessages';
+import { Timer } from '@/link/timer';
 import type { Unsubscribe } from '@/services/subscription';
 import type { Settings } from '@/storage/settings';
 
 import type { ConnectionStore } from './connectionStore';
 import { repeatCommand } from './repeatCommand';
 import type { SettingsStore } from './settingsStore';
+import { STORE_OPTIONS } from './storeOptions';
 import type { TrackerStore } from './trackerStore';
 
 export const PREVIEW_LONG_SIDE_PIXELS: Record<Settings['previewQuality'], number> = {
@@ -41,20 +43,18 @@ export class PreviewStore {
   frame: PreviewFrame | null = null;
   prefersPhoneCamera = false;
   private hasRecentFrame = false;
-  #isFrameLoading = false;
-  #queuedFrame: PreviewFrame | null = null;
-  #staleTimer: ReturnType<typeof setTimeout> | undefined;
-  #cancelStart: (() => void) | null = null;
-  readonly #dependencies: Dependencies;
+  private isFrameLoading = false;
+  private queuedFrame: PreviewFrame | null = null;
+  private readonly staleTimer = new Timer();
+  private cancelStart: (() => void) | null = null;
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable(this, { frame: observableRef }, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   /** Why the viewfinder shows the phone's camera; null while it shows Blender's frame. */
   get phoneCameraReason(): PhoneCameraReason | null {
-    const { connection } = this.#dependencies;
+    const { connection } = this.dependencies;
     const { status, transport } = connection.state;
     if (status !== 'live') {
       const keepsLastFrame = status === 'reconnecting' && connection.issue !== 'wifiOff' && !this.prefersPhoneCamera;
@@ -76,20 +76,20 @@ export class PreviewStore {
   }
 
   private get requestedLongSidePixels(): number | null {
-    const { connection, settings, tracker } = this.#dependencies;
+    const { connection, settings, tracker } = this.dependencies;
     const isAvailable = connection.supportsExtension && connection.state.transport === 'ws';
     const isRequested = isAvailable && tracker.isScreenVisible && !this.prefersPhoneCamera;
     return isRequested ? PREVIEW_LONG_SIDE_PIXELS[settings.values.previewQuality] : null;
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { link, tracker } = this.#dependencies;
+    const { link, tracker } = this.dependencies;
     return [
       link.addListener('previewFrame', this.receiveFrame),
       reaction(() => this.requestedLongSidePixels, this.updateStream),
       reaction(() => tracker.isScreenOpen, this.clearFrame),
-      () => this.#cancelStart?.(),
-      () => clearTimeout(this.#staleTimer),
+      () => this.cancelStart?.(),
+      () => this.staleTimer.cancel(),
     ];
   }
 
@@ -99,48 +99,47 @@ export class PreviewStore {
 
   /** The image view calls this when `frame` has loaded or failed to load. */
   finishFrameLoad(): void {
-    const queuedFrame = this.#queuedFrame;
-    this.#queuedFrame = null;
-    if (this.frame && this.#isFrameLoading) this.#dependencies.link.acknowledgePreviewFrame(this.frame.frameId);
-    this.#isFrameLoading = false;
+    const queuedFrame = this.queuedFrame;
+    this.queuedFrame = null;
+    if (this.frame && this.isFrameLoading) this.dependencies.link.acknowledgePreviewFrame(this.frame.frameId);
+    this.isFrameLoading = false;
     if (queuedFrame) this.showFrame(queuedFrame);
   }
 
-  /** Returns null when the frame is stale. */
-  getCurrentJpegBase64(): string | null {
-    return this.hasRecentFrame && this.frame ? this.frame.jpegBase64 : null;
+  /** Returns null while the viewfinder shows the phone's camera. */
+  getDisplayedJpegBase64(): string | null {
+    return this.phoneCameraReason === null && this.frame ? this.frame.jpegBase64 : null;
   }
 
   private updateStream(longSidePixels: number | null): void {
-    const { link } = this.#dependencies;
-    this.#cancelStart?.();
+    const { link } = this.dependencies;
+    this.cancelStart?.();
     if (longSidePixels !== null) {
-      this.#cancelStart = repeatCommand(link, { type: 'startPreview', longSidePixels });
+      this.cancelStart = repeatCommand(link, { type: 'startPreview', longSidePixels });
       return;
     }
     void link.sendCommand({ type: 'stopPreview' });
-    this.#queuedFrame = null;
-    this.#isFrameLoading = false;
+    this.queuedFrame = null;
+    this.isFrameLoading = false;
     this.markStale();
   }
 
   private receiveFrame(frame: PreviewFrame): void {
     if (this.requestedLongSidePixels === null) return;
     this.hasRecentFrame = true;
-    clearTimeout(this.#staleTimer);
-    this.#staleTimer = setTimeout(this.markStale, STALE_TIMEOUT_MS);
-    if (this.#isFrameLoading) this.#queuedFrame = frame;
+    this.staleTimer.startTimeout(this.markStale, STALE_TIMEOUT_MS);
+    if (this.isFrameLoading) this.queuedFrame = frame;
     else this.showFrame(frame);
   }
 
   private showFrame(frame: PreviewFrame): void {
     // The image view reports no load for an unchanged source.
     if (frame.jpegBase64 === this.frame?.jpegBase64) {
-      this.#dependencies.link.acknowledgePreviewFrame(frame.frameId);
+      this.dependencies.link.acknowledgePreviewFrame(frame.frameId);
       return;
     }
     this.frame = frame;
-    this.#isFrameLoading = true;
+    this.isFrameLoading = true;
   }
 
   private markStale(): void {

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 
 import type { DiscoveredComputer } from '@/link/discovery';
 import type { SystemService } from '@/services/system';
@@ -6,19 +6,20 @@ import { decodeRecords } from '@/storage/decoders';
 import { MAX_PROFILE_NAME_LENGTH, profileSchema, type ConnectionProfile, type ProfileFields } from '@/storage/profile';
 import type { VersionedFile } from '@/storage/versionedFile';
 
+import { STORE_OPTIONS } from './storeOptions';
+
 export class ProfileStore {
   all: readonly ConnectionProfile[] = [];
-  readonly #file: VersionedFile;
-  readonly #system: SystemService;
 
-  constructor(file: VersionedFile, system: SystemService) {
-    this.#file = file;
-    this.#system = system;
-    makeAutoObservable(this, { all: observableRef }, { autoBind: true });
+  constructor(
+    private readonly file: VersionedFile,
+    private readonly system: SystemService,
+  ) {
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   async loadProfiles(): Promise<void> {
-    this.setProfiles((await this.#file.load(decodeRecords(profileSchema))) ?? []);
+    this.setProfiles((await this.file.load(decodeRecords(profileSchema))) ?? []);
   }
 
   getProfile(profileId: string | null): ConnectionProfile | null {
@@ -41,8 +42,8 @@ export class ProfileStore {
   createProfile(fields: ProfileFields): ConnectionProfile {
     const profile: ConnectionProfile = {
       ...fields,
-      id: this.#system.createUuid(),
-      token: this.#system.createUuid(),
+      id: this.system.createUuid(),
+      token: this.system.createUuid(),
       computerId: null,
       lastConnectedAt: null,
       addonVersion: null,
@@ -71,7 +72,7 @@ export class ProfileStore {
 
   private saveProfiles(profiles: readonly ConnectionProfile[]): void {
     this.setProfiles(profiles);
-    this.#file.save(() => this.all);
+    this.file.save(() => this.all);
   }
 
   private setProfiles(profiles: readonly ConnectionProfile[]): void {

@@ -1,7 +1,8 @@
-import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { makeAutoObservable, reaction } from 'mobx';
 
 import type { AddonLink, PoseMessage } from '@/link/addonLink';
 import type { Command, CommandResult } from '@/link/commands';
+import { Timer } from '@/link/timer';
 import type { Services } from '@/services';
 import type { Unsubscribe } from '@/services/subscription';
 import type { TakeFailureReason } from '@/storage/take';
@@ -14,6 +15,7 @@ import type { PhoneStore } from './phoneStore';
 import type { PoseStore } from './poseStore';
 import type { PreviewStore } from './previewStore';
 import type { SettingsStore } from './settingsStore';
+import { STORE_OPTIONS } from './storeOptions';
 import type { TakeStore } from './takeStore';
 import type { TakeSyncStore } from './takeSyncStore';
 import type { TrackerStore } from './trackerStore';
@@ -55,36 +57,34 @@ export class RecordingStore {
   /** 0 outside the countdown. */
   countdownSeconds = 0;
   private openTake: OpenTake | null = null;
-  #startRequest = Promise.resolve();
-  #timer: ReturnType<typeof setTimeout> | undefined;
-  readonly #dependencies: Dependencies;
+  private startRequest = Promise.resolve();
+  private readonly timer = new Timer();
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable<this, 'openTake'>(this, { openTake: observableRef }, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   get phase(): RecordingPhase {
     if (this.openTake) return 'recording';
     if (this.countdownSeconds > 0) return 'countdown';
-    return this.#dependencies.takeSync.savingTakeIds.size > 0 ? 'saving' : 'idle';
+    return this.dependencies.takeSync.savingTakeIds.size > 0 ? 'saving' : 'idle';
   }
 
   /** Why a take cannot start. */
   get blocker(): RecordBlocker | null {
-    const { control, poses } = this.#dependencies;
+    const { control, poses } = this.dependencies;
     if (this.phase === 'saving') return 'saving';
     return control.blocker ?? (poses.hasPose ? null : 'noPose');
   }
 
   /** The number of the open take, else of the next one. */
   get takeNumber(): number {
-    const { takes } = this.#dependencies;
+    const { takes } = this.dependencies;
     return this.openTake ? takes.nextTakeNumber - 1 : takes.nextTakeNumber;
   }
 
   private get interruption(): TakeFailureReason | null {
-    const { connection, phone, tracker } = this.#dependencies;
+    const { connection, phone, tracker } = this.dependencies;
     if (!phone.isForeground) return 'backgrounded';
     if (!connection.isLive) return 'disconnected';
     if (!tracker.isSessionRunning) return 'trackingStopped';
@@ -92,7 +92,7 @@ export class RecordingStore {
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { phone, poses, services } = this.#dependencies;
+    const { phone, poses, services } = this.dependencies;
     return [
       poses.addPoseListener(this.addPose),
       reaction(
@@ -106,7 +106,7 @@ export class RecordingStore {
         (isLocked) =>
           isLocked ? services.display.lockOrientation(phone.orientation) : services.display.unlockOrientation(),
       ),
-      () => clearTimeout(this.#timer),
+      () => this.timer.cancel(),
     ];
   }
 
@@ -117,15 +117,15 @@ export class RecordingStore {
 
   startRecording(): void {
     if (this.phase !== 'idle' || this.blocker) return;
-    this.continueCountdown(this.#dependencies.settings.values.countdownEnabled ? COUNTDOWN_SECONDS : 0);
+    this.continueCountdown(this.dependencies.settings.values.countdownEnabled ? COUNTDOWN_SECONDS : 0);
   }
 
   /** Also cancels the countdown. */
   stopRecording(): void {
     if (this.openTake && this.openTake.elapsedSeconds < MIN_TAKE_SECONDS) {
       this.openTake.stopAfterSeconds = MIN_TAKE_SECONDS;
-      clearTimeout(this.#timer);
-      this.#timer = setTimeout(() => this.endTake(null), STOP_TIMEOUT_MS);
+      this.timer.cancel();
+      this.timer.startTimeout(() => this.endTake(null), STOP_TIMEOUT_MS);
     } else {
       this.endTake(null);
     }
@@ -133,13 +133,13 @@ export class RecordingStore {
 
   private continueCountdown(remainingSeconds: number): void {
     this.countdownSeconds = remainingSeconds;
-    this.#dependencies.services.haptics.playFeedback(remainingSeconds > 0 ? 'selection' : 'impact');
-    if (remainingSeconds > 0) this.#timer = setTimeout(() => this.continueCountdown(remainingSeconds - 1), 1000);
+    this.dependencies.services.haptics.playFeedback(remainingSeconds > 0 ? 'selection' : 'impact');
+    if (remainingSeconds > 0) this.timer.startTimeout(() => this.continueCountdown(remainingSeconds - 1), 1000);
     else this.beginTake();
   }
 
   private beginTake(): void {
-    const { connection, poses, services, settings, takes } = this.#dependencies;
+    const { connection, poses, services, settings, takes } = this.dependencies;
     const firstPose = poses.getLatestPose();
     if (!firstPose || !connection.profile) return;
 
@@ -162,7 +162,7 @@ export class RecordingStore {
       elapsedSeconds: 0,
       stopAfterSeconds: MAX_TAKE_SECONDS,
     };
-    this.#startRequest = this.sendStartCommand({
+    this.startRequest = this.sendStartCommand({
       type: 'startTake',
       takeId,
       name,
@@ -173,7 +173,7 @@ export class RecordingStore {
   }
 
   private async sendStartCommand(command: Command & { type: 'startTake' }): Promise<void> {
-    const result = await this.#dependencies.link.sendCommand(command);
+    const result = await this.dependencies.link.sendCommand(command);
     if (this.openTake?.takeId !== command.takeId) return;
     // Blender may be stalled, and the poses are kept meanwhile.
     if (result.status === 'timeout') await this.sendStartCommand(command);
@@ -181,10 +181,10 @@ export class RecordingStore {
   }
 
   private handleStartResult(take: OpenTake, result: CommandResult): void {
-    const { notices, settings, takes } = this.#dependencies;
+    const { notices, settings, takes } = this.dependencies;
     if (result.status !== 'ok') {
       this.openTake = null;
-      clearTimeout(this.#timer);
+      this.timer.cancel();
       takes.deleteTake(take.takeId);
       notices.showNotice(createFailureNotice('Couldn’t start recording', result));
     } else if (settings.values.stopAtRangeEnd && result.remainingRangeSeconds) {
@@ -201,8 +201,8 @@ export class RecordingStore {
   }
 
   private endTake(failureReason: TakeFailureReason | null): void {
-    const { preview, services, takes, takeSync } = this.#dependencies;
-    clearTimeout(this.#timer);
+    const { preview, services, takes, takeSync } = this.dependencies;
+    this.timer.cancel();
     this.countdownSeconds = 0;
     if (!this.openTake) return;
 
@@ -214,14 +214,13 @@ export class RecordingStore {
       status: failureReason ? 'failed' : 'recording',
       failureReason,
     });
-    // A disconnect has already marked the frame as stale, but it still belongs to this take.
-    const jpegBase64 = preview.phoneCameraReason === null ? preview.frame?.jpegBase64 : undefined;
+    const jpegBase64 = preview.getDisplayedJpegBase64();
     if (jpegBase64) takes.saveThumbnail(takeId, jpegBase64);
     takeSync.addRecording(takeId, {
       // Poses after Blender ended the take are not part of it.
       poses: failureReason === 'stoppedInBlender' ? [] : poses,
       failureReason,
-      startRequest: this.#startRequest,
+      startRequest: this.startRequest,
     });
   }
 }

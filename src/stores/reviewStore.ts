@@ -8,6 +8,7 @@ import type { Take } from '@/storage/take';
 import { createFailureNotice } from './commandFailures';
 import type { ConnectionStore } from './connectionStore';
 import type { NoticeStore } from './noticeStore';
+import { STORE_OPTIONS } from './storeOptions';
 import type { TakeStore } from './takeStore';
 import type { TakeSyncStore } from './takeSyncStore';
 
@@ -41,15 +42,17 @@ export class ReviewStore {
   /** By take id. */
   readonly operations = new Map<string, TakeOperation>();
   private readonly missingTakeIds = new Set<string>();
-  readonly #dependencies: Dependencies;
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable(this, { operations: observableShallow }, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable<this, 'missingTakeIds'>(
+      this,
+      { operations: observableShallow, missingTakeIds: observableShallow },
+      STORE_OPTIONS,
+    );
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { connection } = this.#dependencies;
+    const { connection } = this.dependencies;
     return [
       reaction(
         () => [connection.isLive, connection.fileName],
@@ -60,7 +63,7 @@ export class ReviewStore {
   }
 
   getAvailability(take: Take): TakeAvailability {
-    const { connection } = this.#dependencies;
+    const { connection } = this.dependencies;
     if (!connection.isLive) return 'notConnected';
     // A base add-on addresses takes by action name, which means something else on another computer.
     const isMissing = connection.supportsExtension ? this.missingTakeIds.has(take.id) : !connection.isSourceOf(take);
@@ -72,17 +75,17 @@ export class ReviewStore {
 
   /** Asks whether the open file has the take, and adopts changes made to it in Blender. */
   async refreshTake(takeId: string): Promise<void> {
-    const { link, takeSync } = this.#dependencies;
+    const { link, takeSync } = this.dependencies;
     this.applyResult(takeId, await link.sendCommand({ type: 'getTake', takeId }));
     await takeSync.sendPendingName(takeId);
   }
 
   toggleStar(take: Take): void {
-    this.#dependencies.takes.updateTake(take.id, { starred: !take.starred });
+    this.dependencies.takes.updateTake(take.id, { starred: !take.starred });
   }
 
   async renameTake(takeId: string, name: string): Promise<void> {
-    const { takes, takeSync } = this.#dependencies;
+    const { takes, takeSync } = this.dependencies;
     takes.updateTake(takeId, { name, renamePending: true });
     await takeSync.sendPendingName(takeId);
   }
@@ -93,13 +96,13 @@ export class ReviewStore {
     return this.runCommand(
       { type: 'smoothTake', takeId, actionName, strength },
       smoothed ? `${name} smoothed` : `Smoothing removed from ${name}`,
-      () => this.#dependencies.takes.updateTake(takeId, { smoothed, smoothingStrength: strength, baked: false }),
+      () => this.dependencies.takes.updateTake(takeId, { smoothed, smoothingStrength: strength, baked: false }),
     );
   }
 
   bakeTake({ id: takeId, actionName, name }: Take): Promise<void> {
     return this.runCommand({ type: 'bakeTake', takeId, actionName }, `${name} baked to world`, () =>
-      this.#dependencies.takes.updateTake(takeId, { baked: true }),
+      this.dependencies.takes.updateTake(takeId, { baked: true }),
     );
   }
 
@@ -110,12 +113,12 @@ export class ReviewStore {
   /** Deletes the take from Blender, then from the phone. */
   deleteTakeEverywhere({ id: takeId, name }: Take): Promise<void> {
     return this.runCommand({ type: 'deleteTake', takeId }, `${name} deleted`, () =>
-      this.#dependencies.takes.deleteTake(takeId),
+      this.dependencies.takes.deleteTake(takeId),
     );
   }
 
   private async runCommand(command: ReviewCommand, successTitle: string, onSuccess?: () => void): Promise<void> {
-    const { link, notices } = this.#dependencies;
+    const { link, notices } = this.dependencies;
     const { takeId, type } = command;
     if (this.operations.get(takeId)?.status === 'running') return;
 
@@ -138,7 +141,7 @@ export class ReviewStore {
   private applyResult(takeId: string, result: CommandResult): void {
     if (result.status === 'ok' && result.take) {
       this.missingTakeIds.delete(takeId);
-      this.#dependencies.takes.applySummary(result.take);
+      this.dependencies.takes.applySummary(result.take);
     } else if (result.status === 'error' && result.errorCode === 'take_not_found') {
       this.missingTakeIds.add(takeId);
     }

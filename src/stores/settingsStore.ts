@@ -1,10 +1,12 @@
-import { makeAutoObservable } from 'mobx';
+import { makeAutoObservable, observableShallow } from 'mobx';
 import { clamp } from 'remeda';
 
 import { PRESETS, type Preset, type PresetId } from '@/motion/presets';
 import { decodeFields } from '@/storage/decoders';
 import { DEFAULT_SETTINGS, SETTING_RANGES, settingsSchema, type Settings } from '@/storage/settings';
 import type { VersionedFile } from '@/storage/versionedFile';
+
+import { STORE_OPTIONS } from './storeOptions';
 
 export type NumberSettingName = keyof typeof SETTING_RANGES;
 export type SettingOptions = Omit<Settings, NumberSettingName | 'presetId' | 'modified'>;
@@ -14,11 +16,9 @@ const PRESET_SETTING_NAMES: readonly NumberSettingName[] = ['sensitivity', 'smoo
 export class SettingsStore {
   /** Each field is observable on its own, so a slider drag renders only what reads that field. */
   readonly values: Readonly<Settings> = { ...DEFAULT_SETTINGS };
-  readonly #file: VersionedFile;
 
-  constructor(file: VersionedFile) {
-    this.#file = file;
-    makeAutoObservable(this, {}, { autoBind: true });
+  constructor(private readonly file: VersionedFile) {
+    makeAutoObservable(this, { values: observableShallow }, STORE_OPTIONS);
   }
 
   get preset(): Preset {
@@ -30,7 +30,7 @@ export class SettingsStore {
   }
 
   async loadSettings(): Promise<void> {
-    const storedSettings = await this.#file.load(decodeFields(settingsSchema, DEFAULT_SETTINGS));
+    const storedSettings = await this.file.load(decodeFields(settingsSchema, DEFAULT_SETTINGS));
     if (storedSettings) this.assignValues(storedSettings);
   }
 
@@ -52,7 +52,7 @@ export class SettingsStore {
 
   private saveChanges(changes: Partial<Settings>): void {
     this.assignValues(changes);
-    this.#file.save(() => this.values);
+    this.file.save(() => this.values);
   }
 
   private assignValues(changes: Partial<Settings>): void {

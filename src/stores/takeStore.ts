@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 
 import type { TakeSummary } from '@/link/incomingMessages';
 import type { FileService } from '@/services/files';
@@ -7,20 +7,19 @@ import { takeSchema, type Take } from '@/storage/take';
 import type { VersionedFile } from '@/storage/versionedFile';
 
 import type { NoticeStore } from './noticeStore';
+import { STORE_OPTIONS } from './storeOptions';
 
 /** The phone's list of takes. The keys themselves are in the .blend file. */
 export class TakeStore {
   /** Newest first. A changed take is a new object. */
   all: readonly Take[] = [];
-  readonly #file: VersionedFile;
-  readonly #files: FileService;
-  readonly #notices: NoticeStore;
 
-  constructor(file: VersionedFile, files: FileService, notices: NoticeStore) {
-    this.#file = file;
-    this.#files = files;
-    this.#notices = notices;
-    makeAutoObservable(this, { all: observableRef }, { autoBind: true });
+  constructor(
+    private readonly file: VersionedFile,
+    private readonly files: FileService,
+    private readonly notices: NoticeStore,
+  ) {
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   get nextTakeNumber(): number {
@@ -28,7 +27,7 @@ export class TakeStore {
   }
 
   async loadTakes(): Promise<void> {
-    const storedTakes = (await this.#file.load(decodeRecords(takeSchema))) ?? [];
+    const storedTakes = (await this.file.load(decodeRecords(takeSchema))) ?? [];
     this.setTakes(
       storedTakes.map((take) =>
         take.status === 'recording' ? { ...take, status: 'failed', failureReason: 'appClosed' } : take,
@@ -61,7 +60,7 @@ export class TakeStore {
     };
     this.saveTakes([take, ...this.all]);
     // Written at once, so that the take can be reconciled after an app kill.
-    void this.#file.flush();
+    void this.file.flush();
     return take;
   }
 
@@ -88,24 +87,24 @@ export class TakeStore {
   deleteTake(takeId: string): void {
     const fileName = getThumbnailFileName(takeId);
     this.saveTakes(this.all.filter((take) => take.id !== takeId));
-    this.#files.deleteFile(fileName).catch(() => this.#notices.reportStorageIssue({ kind: 'writeFailed', fileName }));
+    this.files.deleteFile(fileName).catch(() => this.notices.reportStorageIssue({ kind: 'writeFailed', fileName }));
   }
 
   getThumbnailUri(take: Take): string | null {
-    return take.hasThumbnail ? this.#files.getImageUri(getThumbnailFileName(take.id)) : null;
+    return take.hasThumbnail ? this.files.getImageUri(getThumbnailFileName(take.id)) : null;
   }
 
   saveThumbnail(takeId: string, jpegBase64: string): void {
     const fileName = getThumbnailFileName(takeId);
-    this.#files.writeJpeg(fileName, jpegBase64).then(
+    this.files.writeJpeg(fileName, jpegBase64).then(
       () => this.updateTake(takeId, { hasThumbnail: true }),
-      () => this.#notices.reportStorageIssue({ kind: 'writeFailed', fileName }),
+      () => this.notices.reportStorageIssue({ kind: 'writeFailed', fileName }),
     );
   }
 
   private saveTakes(takes: readonly Take[]): void {
     this.setTakes(takes);
-    this.#file.save(() => this.all);
+    this.file.save(() => this.all);
   }
 
   private setTakes(takes: readonly Take[]): void {

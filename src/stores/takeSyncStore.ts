@@ -1,4 +1,4 @@
-import { makeAutoObservable, reaction } from 'mobx';
+import { makeAutoObservable, observableShallow, reaction } from 'mobx';
 
 import type { AddonLink, PoseMessage } from '@/link/addonLink';
 import type { CommandFailure, CommandReply } from '@/link/commands';
@@ -9,6 +9,7 @@ import { createFailureNotice } from './commandFailures';
 import { completeTake } from './completeTake';
 import type { ConnectionStore } from './connectionStore';
 import type { NoticeStore } from './noticeStore';
+import { STORE_OPTIONS } from './storeOptions';
 import type { TakeStore } from './takeStore';
 
 export interface EndedRecording {
@@ -36,16 +37,14 @@ const SAVE_FAILURE_REASONS: Record<CommandFailure['status'], TakeFailureReason> 
 /** Delivers ended takes and new names to Blender, at once or after the next reconnect. */
 export class TakeSyncStore {
   readonly savingTakeIds = new Set<string>();
-  readonly #recordings = new Map<string, EndedRecording>();
-  readonly #dependencies: Dependencies;
+  private readonly recordings = new Map<string, EndedRecording>();
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
-    makeAutoObservable(this, {}, { autoBind: true });
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable(this, { savingTakeIds: observableShallow }, STORE_OPTIONS);
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { connection } = this.#dependencies;
+    const { connection } = this.dependencies;
     return [
       reaction(
         () => connection.isLive && connection.state.issue === null,
@@ -57,18 +56,18 @@ export class TakeSyncStore {
   }
 
   addRecording(takeId: string, recording: EndedRecording): void {
-    this.#recordings.set(takeId, recording);
+    this.recordings.set(takeId, recording);
     void this.saveTake(takeId);
   }
 
   /** Does nothing unless the take's `stopPending` is set. */
   async saveTake(takeId: string): Promise<void> {
-    const { link, takes } = this.#dependencies;
+    const { link, takes } = this.dependencies;
     const take = takes.getTake(takeId);
     if (!take?.stopPending || this.savingTakeIds.has(takeId)) return;
 
     this.savingTakeIds.add(takeId);
-    const recording = this.#recordings.get(takeId);
+    const recording = this.recordings.get(takeId);
     await recording?.startRequest;
     const result = await completeTake(link, takeId, recording?.poses ?? []);
     if (result.status === 'ok') this.handleSaveReply(take, result);
@@ -77,7 +76,7 @@ export class TakeSyncStore {
 
   /** Does nothing unless the take's `renamePending` is set, which stays set until Blender has the name. */
   async sendPendingName(takeId: string): Promise<void> {
-    const { link, takes } = this.#dependencies;
+    const { link, takes } = this.dependencies;
     const take = takes.getTake(takeId);
     if (!take?.renamePending) return;
     const result = await link.sendCommand({ type: 'renameTake', takeId, name: take.name });
@@ -85,7 +84,7 @@ export class TakeSyncStore {
   }
 
   private async reconcileTakes(): Promise<void> {
-    const { connection, takes } = this.#dependencies;
+    const { connection, takes } = this.dependencies;
     const pendingTakes = takes.all.filter(
       (take) => take.status !== 'recording' && (take.stopPending || take.renamePending) && connection.isSourceOf(take),
     );
@@ -96,14 +95,14 @@ export class TakeSyncStore {
   }
 
   private handleSaveReply(take: Take, { savedTake, take: summary }: CommandReply): void {
-    const { notices, takes } = this.#dependencies;
-    const wasStoppedOnPurpose = this.#recordings.get(take.id)?.failureReason === null;
+    const { notices, takes } = this.dependencies;
+    const wasStoppedOnPurpose = this.recordings.get(take.id)?.failureReason === null;
     // The last key is up to one frame before the last pose.
     const isTruncated = summary !== undefined && summary.durationSeconds < take.durationMs / 1000 - 2 / take.fps;
     const isComplete = wasStoppedOnPurpose && !isTruncated;
 
     this.savingTakeIds.delete(take.id);
-    this.#recordings.delete(take.id);
+    this.recordings.delete(take.id);
     takes.updateTake(take.id, {
       ...savedTake,
       status: isComplete ? 'saved' : 'failed',
@@ -119,13 +118,13 @@ export class TakeSyncStore {
   }
 
   private handleSaveFailure(take: Take, failure: CommandFailure): void {
-    const { connection, notices, takes } = this.#dependencies;
+    const { connection, notices, takes } = this.dependencies;
     // A base add-on's stop command names no take, so repeating it later could stop a different one.
     const stopPending =
       failure.status === 'disconnected' || (failure.status === 'timeout' && connection.supportsExtension);
 
     this.savingTakeIds.delete(take.id);
-    if (!stopPending) this.#recordings.delete(take.id);
+    if (!stopPending) this.recordings.delete(take.id);
     takes.updateTake(take.id, {
       status: 'failed',
       failureReason: take.failureReason ?? SAVE_FAILURE_REASONS[failure.status],

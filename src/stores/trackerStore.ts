@@ -11,6 +11,7 @@ import type {
 } from '@/services/tracker';
 
 import type { PhoneStore } from './phoneStore';
+import { STORE_OPTIONS } from './storeOptions';
 
 /** `covered` means that another screen is on top of Tracking. */
 export type TrackingScreenState = 'closed' | 'covered' | 'visible';
@@ -29,12 +30,10 @@ export class TrackerStore {
   limitedReason: LimitedTrackingReason | null = null;
   isInterrupted = false;
   failureMessage: string | null = null;
-  readonly #dependencies: Dependencies;
 
-  constructor(dependencies: Dependencies) {
-    this.#dependencies = dependencies;
+  constructor(private readonly dependencies: Dependencies) {
     this.isSupported = dependencies.services.tracker.isSupported();
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeAutoObservable(this, {}, STORE_OPTIONS);
   }
 
   get isScreenOpen(): boolean {
@@ -42,7 +41,7 @@ export class TrackerStore {
   }
 
   get isScreenVisible(): boolean {
-    return this.screenState === 'visible' && this.#dependencies.phone.isForeground;
+    return this.screenState === 'visible' && this.dependencies.phone.isForeground;
   }
 
   get isSessionRunning(): boolean {
@@ -52,7 +51,7 @@ export class TrackerStore {
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { tracker } = this.#dependencies.services;
+    const { tracker } = this.dependencies.services;
     return [
       tracker.addSampleListener(this.updateTrackingState),
       tracker.addSessionListener(this.handleSessionEvent),
@@ -66,11 +65,11 @@ export class TrackerStore {
   }
 
   async loadCameraPermission(): Promise<void> {
-    this.setCameraPermission(await this.#dependencies.services.tracker.getCameraPermission());
+    this.setCameraPermission(await this.dependencies.services.tracker.getCameraPermission());
   }
 
   async requestCameraPermission(): Promise<void> {
-    this.setCameraPermission(await this.#dependencies.services.tracker.requestCameraPermission());
+    this.setCameraPermission(await this.dependencies.services.tracker.requestCameraPermission());
   }
 
   retrySession(): void {
@@ -82,13 +81,13 @@ export class TrackerStore {
   }
 
   private handleVisibilityChange(isVisible: boolean): void {
-    this.#dependencies.services.display.setKeepAwake(isVisible);
+    this.dependencies.services.display.setKeepAwake(isVisible);
     if (isVisible) void this.loadCameraPermission();
     else this.failureMessage = null;
   }
 
   private applySessionState(isRunning: boolean): void {
-    const { tracker } = this.#dependencies.services;
+    const { tracker } = this.dependencies.services;
     this.trackingState = 'notAvailable';
     this.limitedReason = null;
     this.isInterrupted = false;

@@ -84,7 +84,8 @@ test('a take without a thumbnail gets one when it is played', async () => {
   const take = await recordTake(2);
 
   void playback.playTake(take.id);
-  await advanceTime(500);
+  // The camera is still, so the add-on sends one frame a second.
+  await advanceTime(1500);
 
   expect([take.hasThumbnail, takes.all[0].hasThumbnail]).toEqual([false, true]);
 });

@@ -15,6 +15,8 @@ import { encodeHello } from './outgoingMessages';
 import { Timer } from './timer';
 import { openTransportSocket, type TransportSocket } from './transportSocket';
 
+const HELLO_RESEND_INTERVALS_MS = { udp: UDP_RESEND_INTERVAL_MS, ws: HELLO_INTERVAL_MS };
+
 export interface ChannelHandlers {
   onConnect(channel: Channel, helloAck: HelloAck): void;
   /** Called only after `onConnect`. The next attempt is already scheduled. */
@@ -90,11 +92,18 @@ export class Channel {
       onMessage: (text) => this.handleText(text),
       onClose: () => this.handleFailure(this.transport === 'ws' ? 'closedByAddon' : 'notResponding'),
     });
-    this.waitForHelloAck(this.transport === 'udp' ? UDP_RESEND_INTERVAL_MS : HELLO_INTERVAL_MS);
+    this.waitForHelloAck(HELLO_RESEND_INTERVALS_MS[this.transport]);
   }
 
-  private waitForHelloAck(helloIntervalMs: number): void {
-    this.helloTimer.startInterval(() => this.send(this.hello), helloIntervalMs);
+  private scheduleHello(delayMs: number): void {
+    this.helloTimer.startTimeout(() => {
+      this.send(this.hello);
+      this.scheduleHello(HELLO_RESEND_INTERVALS_MS[this.transport]);
+    }, delayMs);
+  }
+
+  private waitForHelloAck(nextHelloDelayMs: number): void {
+    this.scheduleHello(nextHelloDelayMs);
     this.phaseTimer.startTimeout(() => this.handleFailure('notResponding'), CONNECT_TIMEOUT_MS);
   }
 
@@ -127,7 +136,9 @@ export class Channel {
 
   private handleFailure(issue: LinkIssue): void {
     const wasConnected = this.isConnected;
-    const elapsedBackoffMs = wasConnected ? 0 : performance.now() - this.attemptStartedAtMs;
+    // Backoff runs from the start of the failed attempt, or from the close of an established WebSocket.
+    const elapsedBackoffMs =
+      wasConnected && issue === 'closedByAddon' ? 0 : performance.now() - this.attemptStartedAtMs;
     this.stop();
     this.phase = 'backoff';
     this.phaseTimer.startTimeout(() => this.startAttempt(), Math.max(0, this.backoffMs - elapsedBackoffMs));

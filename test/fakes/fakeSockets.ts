@@ -8,7 +8,7 @@ import type {
 } from '@/services/sockets';
 
 export const BROADCAST_HOST = '255.255.255.255';
-export const FAKE_PHONE_HOST = '192.168.1.42';
+export const FAKE_PHONE_HOST = '192.168.1.57';
 
 export interface Packet {
   transport: 'ws' | 'udp';
@@ -104,10 +104,14 @@ export class FakeSockets implements SocketFactory {
   private createConnection(local: WebSocketPeer, remote: WebSocketPeer): WebSocketConnection {
     return {
       send: (text) => {
-        if (local.handlers) this.transmitSegment(local, remote, text, () => remote.handlers?.onMessage(text));
+        if (!local.handlers) return;
+        // TCP answers a segment for a closed socket with a reset.
+        this.transmitSegment(local, remote, text, () =>
+          remote.handlers ? remote.handlers.onMessage(text) : this.transmitClose(remote, local),
+        );
       },
       close: () => {
-        if (this.closePeer(local)) this.transmitSegment(local, remote, '', () => this.closePeer(remote)?.onClose());
+        if (this.closePeer(local)) this.transmitClose(local, remote);
       },
     };
   }
@@ -118,6 +122,10 @@ export class FakeSockets implements SocketFactory {
     peer.handlers = null;
     this.phoneSockets.delete(peer);
     return handlers;
+  }
+
+  private transmitClose(sender: WebSocketPeer, receiver: WebSocketPeer): void {
+    this.transmitSegment(sender, receiver, '', () => this.closePeer(receiver)?.onClose());
   }
 
   private transmitSegment(sender: WebSocketPeer, receiver: WebSocketPeer, text: string, onArrival: () => void): void {

@@ -1,4 +1,4 @@
-import { mapKeys } from 'remeda';
+import { mapKeys, pick } from 'remeda';
 import { z } from 'zod';
 
 import type { SequenceRange } from '@/link/commands';
@@ -17,6 +17,8 @@ const FIELD_NAMES: Record<string, string> = {
   n: 'pingNumber',
   action: 'actionName',
 };
+
+const BASE_PROTOCOL_KEYS = [...Object.keys(FIELD_NAMES), 'on', 'fps', 'name', 'strength'];
 
 const number = z.number();
 const fraction = number.min(0).max(1);
@@ -103,10 +105,11 @@ export type Reply =
   | { type: 'rec_missing'; missingRanges: SequenceRange[] };
 
 /** Returns the message with its short keys renamed, or null when it has no type to reply to. */
-export function parseEnvelope(text: string): Envelope | null {
+export function parseEnvelope(text: string, supportsExtension: boolean): Envelope | null {
   try {
     const wireMessage: Record<string, unknown> = JSON.parse(text);
-    return envelopeSchema.parse(mapKeys(wireMessage, (key) => FIELD_NAMES[key] ?? key));
+    const knownFields = supportsExtension ? wireMessage : pick(wireMessage, BASE_PROTOCOL_KEYS);
+    return envelopeSchema.parse(mapKeys(knownFields, (key) => FIELD_NAMES[key] ?? key));
   } catch {
     return null;
   }

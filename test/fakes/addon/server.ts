@@ -98,7 +98,7 @@ export class Server {
   }
 
   private handleText(text: string, endpoint: Endpoint): void {
-    const envelope = parseEnvelope(text);
+    const envelope = parseEnvelope(text, this.addon.options.supportsExtension);
     if (!envelope || !this.addon.responding) return;
     try {
       this.handleEnvelope(envelope, endpoint);
@@ -130,12 +130,11 @@ export class Server {
   }
 
   private handleHello(hello: MessageOfType<'hello'>, endpoint: Endpoint): void {
-    const { supportsExtension, requiresApproval } = this.addon.options;
-    if (supportsExtension && hello.discoveryOnly) return endpoint.send(this.encodeAnnouncement());
+    if (hello.discoveryOnly) return endpoint.send(this.encodeAnnouncement());
 
-    const usesExtension = supportsExtension && hello.protocolVersion === PROTOCOL_VERSION;
+    const usesExtension = hello.protocolVersion === PROTOCOL_VERSION;
     const clientId = (usesExtension && hello.token) || endpoint.host;
-    if (requiresApproval) this.addon.accessList.authorizeClient(clientId, hello.pairingCode);
+    if (this.addon.options.requiresApproval) this.addon.accessList.authorizeClient(clientId, hello.pairingCode);
     const session = this.sessions.get(clientId) ?? new Session(usesExtension);
     if (this.runner.getControlOwner(session) === 'other') throw new ProtocolError('busy', 'another device has control');
 

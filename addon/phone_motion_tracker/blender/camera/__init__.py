@@ -1,0 +1,1 @@
+"""Live control of a camera, and the preservation of its original state."""

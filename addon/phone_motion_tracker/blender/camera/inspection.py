@@ -1,0 +1,71 @@
+"""Read-only queries about a camera object."""
+
+from typing import Literal
+
+import bpy
+import numpy as np
+from mathutils import Matrix, Quaternion
+
+from ...network.errors import ProtocolError
+from ...recording.base_transform import CameraAnchor, get_camera_heading
+from ...recording.rotation_channels import convert_to_quaternions
+from ..keyframes import TRANSFORM_PATHS, get_rotation_path
+
+# These constraints act like a parent or change only the scale, so the phone's motion adds to them.
+_ADDITIVE_CONSTRAINT_TYPES = {"ARMATURE", "CHILD_OF", "FOLLOW_PATH", "COPY_SCALE", "LIMIT_SCALE", "MAINTAIN_VOLUME"}
+
+
+def is_camera_editable(camera: bpy.types.Object) -> bool:
+    return not any(
+        data_block.library or (data_block.override_library and data_block.override_library.is_system_override)
+        for data_block in (camera, camera.data)
+    )
+
+
+def require_editable_camera(camera: bpy.types.Object | None) -> bpy.types.Object:
+    if camera is None:
+        raise ProtocolError("the scene has no active camera", "no_camera")
+    if not is_camera_editable(camera):
+        raise ProtocolError(f"camera {camera.name!r} is linked from a library", "camera_not_editable")
+    return camera
+
+
+def get_camera_issue(camera: bpy.types.Object) -> Literal["hidden", "not_editable"] | None:
+    if not is_camera_editable(camera):
+        return "not_editable"
+    return None if camera.visible_get() else "hidden"
+
+
+def find_overriding_constraint_name(camera: bpy.types.Object) -> str | None:
+    """Return the name of a constraint, or the description of a driver, that replaces the phone's motion."""
+    for constraint in camera.constraints:
+        is_effective = constraint.enabled and constraint.is_valid and constraint.influence > 0
+        if is_effective and constraint.type not in _ADDITIVE_CONSTRAINT_TYPES:
+            return constraint.name
+    for driver in camera.animation_data.drivers if camera.animation_data else ():
+        if driver.data_path in TRANSFORM_PATHS and not driver.mute:
+            return f"{camera.bl_rna.properties[driver.data_path].name} Driver"
+    return None
+
+
+def measure_anchor(camera: bpy.types.Object) -> CameraAnchor:
+    bpy.context.view_layer.update()
+    parent_matrix = _get_parent_matrix(camera)
+    world_rotation = (parent_matrix @ camera.matrix_basis).decompose()[1]
+    channels = np.array([getattr(camera, get_rotation_path(camera.rotation_mode))[:]])
+    channel_rotation = Quaternion(convert_to_quaternions(channels, camera.rotation_mode)[0])
+    return CameraAnchor(
+        location=np.array(camera.location[:]),
+        heading_radians=get_camera_heading(np.array(world_rotation[:])),
+        world_to_local_matrix=np.array([row[:] for row in parent_matrix.to_3x3().inverted_safe()]),
+        # Unlike the parent's inverse alone, this also cancels the camera's delta rotation.
+        world_to_local_rotation=np.array((channel_rotation @ world_rotation.inverted())[:]),
+    )
+
+
+def _get_parent_matrix(camera: bpy.types.Object) -> Matrix:
+    has_parent_transform = camera.parent or camera.constraints
+    if has_parent_transform and find_overriding_constraint_name(camera) is None:
+        # This covers bone, vertex and path parents, and constraints that act like a parent.
+        return camera.matrix_world @ camera.matrix_basis.inverted_safe()
+    return camera.parent.matrix_world @ camera.matrix_parent_inverse if camera.parent else Matrix()

@@ -1,0 +1,75 @@
+"""Connects the controlling pose stream to the selected camera."""
+
+import bpy
+
+from ...network.errors import ProtocolError
+from .binding import CameraBinding
+from .inspection import measure_anchor
+from .override import CameraOverride
+from .pose_stream import PoseStream
+
+_MAX_STREAM_COUNT = 8
+
+
+class LiveControl:
+    def __init__(self, camera_override: CameraOverride) -> None:
+        self._camera_override = camera_override
+        self._streams: dict[str, PoseStream] = {}
+        self._was_paused = False
+        self._is_attached = False
+        self.stream: PoseStream | None = None
+        self.binding: CameraBinding | None = None
+        self.is_paused = False
+
+    def is_current_stream(self, stream_id: str) -> bool:
+        return self.stream is not None and self.stream is self._streams.get(stream_id)
+
+    def begin_stream(self, stream_id: str) -> None:
+        # Reinserting keeps the dictionary in least-recently-used order.
+        self.stream = self._streams[stream_id] = self._streams.pop(stream_id, PoseStream())
+        self.binding = None
+        if len(self._streams) > _MAX_STREAM_COUNT:
+            del self._streams[next(iter(self._streams))]
+
+    def end_stream(self) -> None:
+        self.stream = None
+        self.binding = None
+
+    def require_stream(self) -> PoseStream:
+        if self.stream is None:
+            raise ProtocolError("the command needs acquire_control first", "control_required")
+        if self.is_paused:
+            raise ProtocolError("control is paused in Blender", "control_paused")
+        return self.stream
+
+    def set_paused(self, paused: bool) -> None:
+        self.is_paused = paused
+        self._was_paused |= paused
+
+    def attach_camera(self, camera: bpy.types.Object) -> CameraBinding:
+        """Make the camera live unless it already is."""
+        stream = self.require_stream()
+        if not camera.phone_motion_tracker.is_overridden or self._camera_override.get_camera() != camera:
+            self._camera_override.acquire(camera)
+            self._is_attached = False
+        if self.binding is None or not self._is_attached or self._was_paused:
+            self.binding = stream.bind_camera(camera)
+            if self._was_paused:
+                self.binding.restart_from(measure_anchor(camera))
+                self._was_paused = False
+            self.binding.attach(camera)
+            self._is_attached = True
+        return self.binding
+
+    def invalidate_attachment(self) -> None:
+        """Undo can restore an earlier action or lens value on the live camera."""
+        self._is_attached = False
+
+    def detach_camera(self) -> None:
+        self.binding = None
+        self._camera_override.release()
+
+    def clear_bindings(self) -> None:
+        self.binding = None
+        for stream in self._streams.values():
+            stream.clear_bindings()

@@ -1,0 +1,62 @@
+"""Differences between the supported Blender versions.
+
+From 4.4 an action has a slot for each data-block that it animates, and 5.0 removes `Action.fcurves`. A slot_handle
+of None selects the first slot, which is the only one in an action that the add-on creates.
+"""
+
+from typing import Any
+
+import bpy
+
+_HAS_SLOTTED_ACTIONS = bpy.app.version >= (4, 4, 0)
+
+
+def create_action(name: str, id_type: str) -> bpy.types.Action:
+    action = bpy.data.actions.new(name)
+    if _HAS_SLOTTED_ACTIONS:
+        slot = action.slots.new(id_type, "Camera")
+        action.layers.new("Layer").strips.new(type="KEYFRAME").channelbags.new(slot)
+    else:
+        action.id_root = id_type
+    return action
+
+
+def copy_action(action: bpy.types.Action, slot_handle: int) -> bpy.types.Action:
+    """Return a copy that has only the given slot."""
+    action_copy = action.copy()
+    if _HAS_SLOTTED_ACTIONS:
+        for slot in list(action_copy.slots):
+            if slot.handle != slot_handle:
+                action_copy.slots.remove(slot)
+    return action_copy
+
+
+def get_fcurves(action: bpy.types.Action, slot_handle: int | None = None) -> Any:  # noqa: ANN401
+    """Return the slot's F-curve collection, whose class depends on the version, or () if the slot has none."""
+    if not _HAS_SLOTTED_ACTIONS:
+        return action.fcurves
+    slot = _find_slot(action, slot_handle)
+    channelbags = (bag for layer in action.layers for strip in layer.strips for bag in strip.channelbags)
+    return next((bag.fcurves for bag in channelbags if slot and bag.slot_handle == slot.handle), ())
+
+
+def get_slot_handle(action_user: bpy.types.AnimData | bpy.types.NlaStrip) -> int:
+    return action_user.action_slot_handle if _HAS_SLOTTED_ACTIONS else 0
+
+
+def assign_action(
+    animation_data: bpy.types.AnimData, action: bpy.types.Action | None, slot_handle: int | None = None
+) -> None:
+    animation_data.action = action
+    if _HAS_SLOTTED_ACTIONS and action:
+        animation_data.action_slot = _find_slot(action, slot_handle)
+
+
+def get_save_end_handler_lists() -> list[list[object]]:
+    """From 3.6, a failed save calls save_post_fail instead of save_post."""
+    handlers = bpy.app.handlers
+    return [handlers.save_post, handlers.save_post_fail] if bpy.app.version >= (3, 6, 0) else [handlers.save_post]
+
+
+def _find_slot(action: bpy.types.Action, slot_handle: int | None) -> "bpy.types.ActionSlot | None":
+    return next((slot for slot in action.slots if slot_handle in (None, slot.handle)), None)

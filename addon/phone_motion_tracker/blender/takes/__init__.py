@@ -1,0 +1,1 @@
+"""Recording, storing, playing, smoothing and baking takes."""

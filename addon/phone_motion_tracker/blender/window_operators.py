@@ -1,0 +1,35 @@
+"""Calls to Blender operators that need a window, which the context of a timer lacks."""
+
+from collections.abc import Callable
+
+import bpy
+
+
+def push_undo_step(message: str) -> None:
+    """Without its own step, a change is reverted when the artist undoes their next edit."""
+    _call_in_window(bpy.ops.ed.undo_push, message=message)
+
+
+def is_animation_playing() -> bool:
+    return any(window.screen.is_animation_playing for window in bpy.context.window_manager.windows)
+
+
+def start_animation() -> None:
+    if not is_animation_playing():
+        _call_in_window(bpy.ops.screen.animation_play, sync=True)
+
+
+def stop_animation() -> None:
+    if is_animation_playing():
+        _call_in_window(bpy.ops.screen.animation_cancel, restore_frame=False)
+
+
+def _call_in_window(operator: Callable[..., object], **properties: object) -> None:
+    """Do nothing in background mode, which has neither playback nor undo."""
+    if bpy.app.background:
+        return
+    # The context cannot be overridden with a temporary screen, such as the Preferences or a render window.
+    windows = [window for window in bpy.context.window_manager.windows if not window.screen.is_temporary]
+    window = next((window for window in windows if window.scene == bpy.context.scene), windows[0])
+    with bpy.context.temp_override(window=window):
+        operator(**properties)

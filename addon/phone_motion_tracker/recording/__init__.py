@@ -1,0 +1,1 @@
+"""Pose buffering, resampling and smoothing. This package does not import bpy."""

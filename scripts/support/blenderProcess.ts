@@ -7,6 +7,8 @@ import { createInterface } from 'node:readline';
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 const ADDON_MODULE_NAME = 'phone_motion_tracker';
+// Unlike `--addons`, this also creates the add-on's preferences.
+const ENABLE_ADDON_EXPRESSION = `import addon_utils; addon_utils.enable("${ADDON_MODULE_NAME}", default_set=True, persistent=True)`;
 
 export interface BlenderOptions {
   scriptPath: string;
@@ -75,7 +77,7 @@ export async function startBlender(options: BlenderOptions): Promise<BlenderProc
   const blenderArguments = [
     ...(windowed ? [] : ['--background']),
     ...['--factory-startup', '-noaudio'],
-    ...(enableAddon ? ['--addons', ADDON_MODULE_NAME] : []),
+    ...(enableAddon ? ['--python-expr', ENABLE_ADDON_EXPRESSION] : []),
     ...['--python-exit-code', '1', '--python', scriptPath, '--', ...scriptArguments],
   ];
   const child = spawn(executable, blenderArguments, {

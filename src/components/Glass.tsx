@@ -7,7 +7,7 @@ import { useStores } from '@/shell/appContext';
 import { colors, radii } from '@/theme';
 
 interface GlassProps extends ViewProps {
-  /** At most half of the shorter side. The default makes a 44 pt control a capsule. */
+  /** The default makes a 44 pt control a capsule. */
   radius?: number;
 }
 

@@ -1,3 +1,4 @@
+import { isLiquidGlassAvailable } from 'expo-glass-effect';
 import { DarkTheme, Stack, ThemeProvider, type NativeStackNavigationOptions, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,7 +19,12 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
-const PAGE_OPTIONS: NativeStackNavigationOptions = { headerLargeTitleEnabled: true };
+const PAGE_OPTIONS: NativeStackNavigationOptions = {
+  headerLargeTitleEnabled: true,
+  headerLargeStyle: { backgroundColor: 'transparent' },
+  // Before iOS 26, a bar with a large title has no background when content scrolls under it.
+  headerBlurEffect: isLiquidGlassAvailable() ? undefined : 'systemChromeMaterialDark',
+};
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'modal',
   contentStyle: { backgroundColor: colors.panel },

@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { Fragment } from 'react';
+import type { PropsWithChildren } from 'react';
+import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 
 import { AppContext } from '@/shell/appContext';
 import type { ProfileFields } from '@/storage/profile';
@@ -11,6 +12,10 @@ import { FakeAddon } from '../fakes/addon/fakeAddon';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 
 export const STUDIO_PROFILE: ProfileFields = { name: 'Studio PC', host: '192.168.1.20', port: 9000, transport: 'auto' };
+const PORTRAIT_METRICS: Metrics = {
+  frame: { x: 0, y: 0, width: 393, height: 852 },
+  insets: { top: 59, right: 0, bottom: 34, left: 0 },
+};
 /** Covers a handshake or a command, and the scene update that follows it. */
 const ROUND_TRIP_MS = 200;
 
@@ -19,6 +24,7 @@ interface AppOptions {
   services?: FakeServices;
   addonOptions?: ConstructorParameters<typeof FakeAddon>[1];
   profiles?: ProfileFields[];
+  metrics?: Metrics;
 }
 
 let activeStores: Stores | undefined;
@@ -49,6 +55,7 @@ export async function renderApp({
   services = createFakeServices(),
   addonOptions,
   profiles = [],
+  metrics = PORTRAIT_METRICS,
 }: AppOptions = {}) {
   jest.useFakeTimers();
   const stores = await loadStores(services);
@@ -57,7 +64,10 @@ export async function renderApp({
   // renderRouter installs a new clock, which drops pending timers.
   await stores.flushStorage();
 
-  const contextValue = { services, stores, Wrapper: Fragment };
+  function Wrapper({ children }: PropsWithChildren) {
+    return <SafeAreaProvider initialMetrics={metrics}>{children}</SafeAreaProvider>;
+  }
+  const contextValue = { services, stores, Wrapper };
   const { getPathname } = await renderRouter('src/app', {
     initialUrl: route,
     wrapper: ({ children }) => <AppContext value={contextValue}>{children}</AppContext>,

@@ -40,8 +40,8 @@ export interface Stores {
   takes: TakeStore;
   takeSync: TakeSyncStore;
   tracker: TrackerStore;
-  /** Writes pending changes now, and retries failed writes. */
-  flushStorage(): Promise<void>;
+  /** Writes pending changes now, and retries failed writes. Resolves to whether everything is written. */
+  flushStorage(): Promise<boolean>;
   /** Removes every listener, timer and socket without further effects, as the end of the process would. */
   dispose(): void;
 }
@@ -85,8 +85,9 @@ export async function loadStores(services: Services): Promise<Stores> {
     tracker,
   });
 
-  async function flushStorage(): Promise<void> {
-    await Promise.all([profileFile.flush(), settingsFile.flush(), takeFile.flush()]);
+  async function flushStorage(): Promise<boolean> {
+    const results = await Promise.all([profileFile.flush(), settingsFile.flush(), takeFile.flush()]);
+    return results.every(Boolean);
   }
 
   const subscribingStores = [

@@ -1,6 +1,7 @@
 import { registerApp } from '@/shell/registerApp';
 
 import { FakeCameraView } from './components/FakeCameraView';
+import { NavigationBar } from './components/NavigationBar';
 import { SimulatorPage } from './components/SimulatorPage';
 import { routeSockets } from './routeSockets';
 import { Simulator, type SimulatorOptions } from './simulator';
@@ -27,4 +28,5 @@ registerApp(
     CameraView: ({ style }) => <FakeCameraView style={style} renderJpegBase64={simulator.renderCameraImage} />,
   },
   ({ children }) => <SimulatorPage simulator={simulator}>{children}</SimulatorPage>,
+  (props) => <NavigationBar {...props} />,
 );

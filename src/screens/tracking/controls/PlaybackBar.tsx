@@ -1,0 +1,67 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { clamp } from 'remeda';
+
+import { Button } from '@/components/Button';
+import { Glass } from '@/components/Glass';
+import { IconButton } from '@/components/IconButton';
+import { Slider } from '@/components/Slider';
+import { useStores } from '@/shell/appContext';
+import { spacing } from '@/theme';
+
+import { useTrackingLayout } from '../layout/trackingLayout';
+import { OverlayText } from '../OverlayText';
+
+export const PlaybackBar = observer(function PlaybackBar() {
+  const { connection, playback } = useStores();
+  const { isLandscape } = useTrackingLayout();
+  if (!connection.playback) return null;
+
+  const { paused, startFrame, endFrame } = connection.playback;
+  const frame = clamp(playback.currentFrame, { min: startFrame, max: endFrame });
+  const frameText = `Frame ${Math.round(frame)} of ${Math.round(endFrame)}`;
+  const scrubber = (
+    <Slider
+      trackOnly
+      label="Playback position"
+      value={frame}
+      valueText={frameText}
+      min={startFrame}
+      max={endFrame}
+      step={1}
+      onValueChange={(newFrame) => void playback.seekToFrame(newFrame)}
+      style={isLandscape ? styles.fill : styles.portraitScrubber}
+    />
+  );
+  return (
+    <Glass radius={30} style={styles.bar}>
+      {!isLandscape && scrubber}
+      <View style={styles.row}>
+        <IconButton
+          filled
+          icon={paused ? Play : Pause}
+          accessibilityLabel={paused ? 'Play' : 'Pause'}
+          onPress={() => void playback.setPaused(!paused)}
+        />
+        <View style={isLandscape ? styles.landscapeTitle : styles.fill}>
+          <OverlayText variant="label">{playback.take?.name ?? 'Take in Blender'}</OverlayText>
+          <OverlayText variant="footnote" color="textSecondaryOnGlass" tabular>
+            {frameText}
+          </OverlayText>
+        </View>
+        {isLandscape && scrubber}
+        <Button label="Back to Live" variant="primary" onPress={() => void playback.stopPlayback()} />
+      </View>
+    </Glass>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { marginBottom: spacing.xs, padding: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  landscapeTitle: { width: 132 },
+  portraitScrubber: { marginHorizontal: spacing.md },
+});

@@ -1,0 +1,119 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet } from 'react-native';
+
+import { useStores } from '@/shell/appContext';
+import { spacing } from '@/theme';
+
+import { Joysticks } from '../controls/Joysticks';
+import { PresetChip, ViewSwitch } from '../controls/MenuChips';
+import { CloseButton, HelpButton, SettingsButton, TakesButton } from '../controls/NavigationButtons';
+import { PlaybackBar } from '../controls/PlaybackBar';
+import { RecordButton } from '../controls/RecordButton';
+import { ToolButtons } from '../controls/ToolButtons';
+import { OpenDial } from '../lens/LensDials';
+import { Banner } from '../status/Banner';
+import { LinkStatus } from '../status/LinkStatus';
+import { CameraReadout, LensReadouts, ReadoutBar, TakeReadouts } from '../status/Readouts';
+import { Timecode } from '../status/Timecode';
+import { Group } from './Group';
+import { useTrackingLayout } from './trackingLayout';
+
+function LiveControls() {
+  return (
+    <>
+      <Group style={styles.row}>
+        <Group style={styles.leftReadouts}>
+          <ReadoutBar>
+            <LensReadouts />
+          </ReadoutBar>
+        </Group>
+        <Timecode />
+        <Group style={styles.rightReadouts}>
+          <ReadoutBar>
+            <CameraReadout />
+            <TakeReadouts />
+          </ReadoutBar>
+        </Group>
+      </Group>
+      <Group style={styles.middle}>
+        <Group style={styles.tools}>
+          <ToolButtons />
+        </Group>
+        <Group style={styles.workArea}>
+          <Group style={styles.banner}>
+            <Banner />
+          </Group>
+          <Group style={styles.thumbControls}>
+            <Joysticks>
+              <Group style={styles.dial}>
+                <OpenDial />
+              </Group>
+            </Joysticks>
+          </Group>
+        </Group>
+      </Group>
+      <Group style={styles.bottomRow}>
+        <Group style={styles.status}>
+          <LinkStatus />
+        </Group>
+        <ViewSwitch />
+        <PresetChip />
+      </Group>
+    </>
+  );
+}
+
+function PlaybackControls() {
+  return (
+    <>
+      <Group style={styles.playbackHeader}>
+        <Timecode />
+        <Banner />
+      </Group>
+      <PlaybackBar />
+    </>
+  );
+}
+
+export const LandscapeControls = observer(function LandscapeControls() {
+  const { connection } = useStores();
+  const { insets, rail } = useTrackingLayout();
+  const paddingBottom = Math.max(insets.bottom, spacing.xs);
+  const sideStyle =
+    rail.side === 'left'
+      ? ({ flexDirection: 'row-reverse', paddingRight: insets.right } as const)
+      : ({ flexDirection: 'row', paddingLeft: insets.left } as const);
+  return (
+    <Group style={[StyleSheet.absoluteFill, sideStyle]}>
+      <Group style={[styles.stage, { paddingBottom }]}>
+        {connection.playback ? <PlaybackControls /> : <LiveControls />}
+      </Group>
+      <Group style={[styles.rail, { width: rail.width, paddingVertical: Math.max(insets.bottom, spacing.md) }]}>
+        <CloseButton />
+        <SettingsButton />
+        <RecordButton />
+        <TakesButton />
+        <HelpButton />
+      </Group>
+    </Group>
+  );
+});
+
+const TOOL_COLUMN_WIDTH = 60;
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, paddingTop: spacing.sm, paddingHorizontal: spacing.sm },
+  rail: { alignItems: 'center', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  leftReadouts: { flex: 1, flexDirection: 'row' },
+  rightReadouts: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  middle: { flex: 1, flexDirection: 'row', paddingRight: TOOL_COLUMN_WIDTH },
+  tools: { width: TOOL_COLUMN_WIDTH, justifyContent: 'center', gap: spacing.sm },
+  workArea: { flex: 1, justifyContent: 'flex-end', marginTop: spacing.sm, marginHorizontal: spacing.sm },
+  banner: { position: 'absolute', top: 0, left: 0, right: 0, alignItems: 'center' },
+  thumbControls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingBottom: spacing.xs },
+  dial: { flex: 1, alignItems: 'center' },
+  bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  status: { flex: 1, alignItems: 'flex-start' },
+  playbackHeader: { flex: 1, alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,91 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+
+import { useServices } from '@/shell/appContext';
+import { colors } from '@/theme';
+
+import {
+  applyDetents,
+  clampPosition,
+  getDragPosition,
+  getNextStopIndex,
+  getPosition,
+  getValue,
+  hasReachedStop,
+  type DialStops,
+} from './dialScale';
+import { POINTS_PER_STOP, Ruler } from './Ruler';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface RulerDialProps {
+  label: string;
+  stops: DialStops;
+  value: number;
+  valueText: string;
+  /** False while `value` has no effect on the picture. */
+  isActive?: boolean;
+  onChange: (value: number) => void;
+}
+
+/** A ruler that is dragged under a fixed needle. A tap goes to the nearest stop. */
+export function RulerDial({ label, stops, value, valueText, isActive = true, onChange }: RulerDialProps) {
+  const { haptics } = useServices();
+  const [width, setWidth] = useState(0);
+  const dragPosition = useRef(0);
+  const position = getPosition(stops, value);
+
+  function selectStop(stopIndex: number): void {
+    haptics.playFeedback('selection');
+    onChange(getValue(stops, stopIndex));
+  }
+
+  function dragRuler(distancePoints: number): void {
+    const previousPosition = applyDetents(dragPosition.current);
+    dragPosition.current = clampPosition(stops, dragPosition.current - distancePoints / POINTS_PER_STOP);
+    const newPosition = applyDetents(dragPosition.current);
+    if (hasReachedStop(previousPosition, newPosition)) haptics.playFeedback('selection');
+    onChange(getValue(stops, newPosition));
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    selectStop(getNextStopIndex(position, nativeEvent.actionName === 'increment'));
+  }
+
+  const panGesture = usePanGesture({
+    testID: 'dial-pan',
+    runOnJS: true,
+    activeOffsetX: [-4, 4],
+    onActivate: () => void (dragPosition.current = getDragPosition(position)),
+    onUpdate: ({ changeX }) => dragRuler(changeX),
+  });
+  const tapGesture = useTapGesture({
+    testID: 'dial-tap',
+    runOnJS: true,
+    onActivate: ({ x }) => selectStop(Math.round(position + (x - width / 2) / POINTS_PER_STOP)),
+  });
+
+  return (
+    <GestureDetector gesture={useCompetingGestures(panGesture, tapGesture)}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityLabel={label}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.dial}
+      >
+        <Ruler stops={stops} position={position} width={width} highlightsStop={isActive} />
+        <View style={[styles.needle, { backgroundColor: isActive ? colors.accent : colors.text }]} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
+  needle: { width: 3, height: 22, marginBottom: 7, borderRadius: 1.5, pointerEvents: 'none' },
+});

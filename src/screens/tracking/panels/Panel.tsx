@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import { observer } from 'mobx-react-lite';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
+
+import { Glass } from '@/components/Glass';
+import { IconButton } from '@/components/IconButton';
+import { useStores } from '@/shell/appContext';
+import { spacing } from '@/theme';
+
+import { useTrackingLayout } from '../layout/trackingLayout';
+import { useOverlays } from '../overlayState';
+import { OverlayText } from '../OverlayText';
+
+const ENTRY_ANIMATION = SlideInDown.springify(250);
+const EXIT_ANIMATION = SlideOutDown.duration(250);
+/** The glass continues below the screen, which hides its bottom corners. */
+const GLASS_OVERHANG = 60;
+
+interface PanelProps extends PropsWithChildren {
+  title: string;
+  tabBar?: ReactNode;
+}
+
+/** A sheet at the bottom of the screen. A native sheet would cover the whole picture in landscape. */
+export const Panel = observer(function Panel({ title, tabBar, children }: PanelProps) {
+  const { reduceMotion } = useStores().phone;
+  const { closePanel } = useOverlays();
+  const { isLandscape, screen, insets, panel } = useTrackingLayout();
+  const left = (screen.width - panel.width) / 2;
+  const paddingHorizontal = Math.max(spacing.lg, insets.left - left + spacing.sm);
+  return (
+    <Animated.View
+      role="dialog"
+      accessibilityLabel={`${title} panel`}
+      onAccessibilityEscape={closePanel}
+      entering={reduceMotion ? undefined : ENTRY_ANIMATION}
+      exiting={reduceMotion ? undefined : EXIT_ANIMATION}
+      style={[styles.panel, panel, { left }]}
+    >
+      <Glass style={styles.glass} />
+      <View style={[styles.header, { paddingHorizontal }]}>
+        <View style={styles.titleRow}>
+          <OverlayText role="heading" variant="headline" style={styles.title}>
+            {title}
+          </OverlayText>
+          {isLandscape && tabBar}
+          <View style={styles.close}>
+            <IconButton icon={X} accessibilityLabel={`Close ${title}`} onPress={closePanel} />
+          </View>
+        </View>
+        {!isLandscape && tabBar}
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        indicatorStyle="white"
+        contentContainerStyle={{ paddingHorizontal, paddingBottom: insets.bottom }}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: { position: 'absolute', bottom: 0 },
+  glass: { position: 'absolute', top: 0, right: 0, bottom: -GLASS_OVERHANG, left: 0 },
+  header: { paddingVertical: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  close: { flex: 1, alignItems: 'flex-end', marginRight: -spacing.md },
+});

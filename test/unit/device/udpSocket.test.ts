@@ -1,0 +1,121 @@
+import { DeviceEventEmitter, NativeModules } from 'react-native';
+
+import { openUdpSocket } from '@/device/udpSocket';
+
+// The library's JavaScript runs unchanged, over a mock of its native module.
+jest.mock('react-native-udp', () => {
+  const nativeModule = { createSocket: jest.fn(), bind: jest.fn(), send: jest.fn(), close: jest.fn() };
+  jest.requireActual('react-native').NativeModules.UdpSockets = nativeModule;
+  return jest.requireActual('react-native-udp');
+});
+
+const native = NativeModules.UdpSockets;
+const DESTINATION = { host: '192.168.1.20', port: 9000 };
+
+function createSocketFixture() {
+  const handlers = { onMessage: jest.fn(), onError: jest.fn() };
+  const socket = openUdpSocket(0, handlers);
+  const [socketId, , , , onBound] = native.bind.mock.lastCall;
+  return {
+    socket,
+    handlers,
+    completeBind: (error = null) => onBound(error, { address: '0.0.0.0', port: 50000 }),
+    receiveText: (text) =>
+      DeviceEventEmitter.emit(`udp-${socketId}-data`, {
+        data: Buffer.from(text).toString('base64'),
+        address: DESTINATION.host,
+        port: DESTINATION.port,
+      }),
+  };
+}
+
+function getSentDatagrams() {
+  return native.send.mock.calls.map(([, base64, port, host]) => ({
+    text: Buffer.from(base64, 'base64').toString(),
+    host,
+    port,
+  }));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  // The library logs every step in development.
+  jest.spyOn(console, 'log').mockImplementation();
+});
+
+test('sends nothing before the socket is bound', () => {
+  const { socket } = createSocketFixture();
+
+  socket.send('hello', DESTINATION);
+
+  expect(native.send).not.toHaveBeenCalled();
+});
+
+test('sends queued datagrams in order once the socket is bound', () => {
+  const { socket, completeBind } = createSocketFixture();
+  socket.send('first', DESTINATION);
+  socket.send('second', DESTINATION);
+
+  completeBind();
+
+  expect(getSentDatagrams().map(({ text }) => text)).toEqual(['first', 'second']);
+});
+
+test('sends every byte of multi-byte text', () => {
+  const { socket, completeBind } = createSocketFixture();
+  completeBind();
+
+  socket.send('テイク 🎬', DESTINATION);
+
+  expect(getSentDatagrams()).toEqual([{ text: 'テイク 🎬', ...DESTINATION }]);
+});
+
+test('delivers a datagram as text with its sender', () => {
+  const { handlers, receiveText } = createSocketFixture();
+
+  receiveText('テイク 🎬');
+
+  expect(handlers.onMessage).toHaveBeenCalledWith('テイク 🎬', DESTINATION);
+});
+
+test('reports a failed bind', () => {
+  const { handlers, completeBind } = createSocketFixture();
+
+  completeBind('Address already in use');
+
+  expect(handlers.onError).toHaveBeenCalledWith(new Error('Address already in use'));
+});
+
+test('treats a failed send as a lost datagram', () => {
+  const { socket, handlers, completeBind } = createSocketFixture();
+  completeBind();
+  socket.send('hello', DESTINATION);
+  const onSent = native.send.mock.lastCall.at(-1);
+
+  onSent('No route to host');
+
+  expect(handlers.onError).not.toHaveBeenCalled();
+});
+
+test('sends a queued datagram before it closes the native socket', () => {
+  const { socket, completeBind } = createSocketFixture();
+  socket.send('release', DESTINATION);
+
+  socket.close();
+  completeBind();
+  jest.runAllTimers();
+
+  expect(native.send.mock.invocationCallOrder[0]).toBeLessThan(native.close.mock.invocationCallOrder[0]);
+});
+
+test('calls no handler after close', () => {
+  const { socket, handlers, completeBind, receiveText } = createSocketFixture();
+  socket.close();
+
+  receiveText('late');
+  completeBind('Address already in use');
+
+  expect(handlers.onMessage).not.toHaveBeenCalled();
+  expect(handlers.onError).not.toHaveBeenCalled();
+});

@@ -12,6 +12,7 @@ const VARIANTS = {
   secondary: { backgroundColor: colors.border, contentColor: 'text' },
   destructive: { backgroundColor: colors.control, contentColor: 'dangerText' },
   plain: { backgroundColor: 'transparent', contentColor: 'text' },
+  plainAccent: { backgroundColor: 'transparent', contentColor: 'accent' },
 } satisfies Record<string, { backgroundColor: string; contentColor: ColorName }>;
 
 export interface ButtonProps extends Partial<Omit<TouchableProps, 'children'>> {

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { colors, radii } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 interface CardProps extends ViewProps {
   /** For a card on a sheet, whose background is the panel colour. */
@@ -12,6 +12,12 @@ export function Card({ elevated, style, ...viewProps }: CardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.panel, borderCurve: 'continuous', overflow: 'hidden', backgroundColor: colors.panel },
+  card: {
+    paddingVertical: spacing.sm,
+    borderRadius: radii.panel,
+    borderCurve: 'continuous',
+    overflow: 'hidden',
+    backgroundColor: colors.panel,
+  },
   elevated: { backgroundColor: colors.control },
 });

@@ -20,7 +20,7 @@ export function useScreenScrollProps() {
     contentInsetAdjustmentBehavior: 'automatic',
     keyboardDismissMode: 'interactive',
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: [styles.content, { paddingHorizontal, paddingBottom: Math.max(bottom, spacing.lg) }],
+    contentContainerStyle: { paddingHorizontal, paddingTop: spacing.xs, paddingBottom: Math.max(bottom, spacing.lg) },
   } satisfies ScrollViewProps;
 }
 
@@ -42,7 +42,7 @@ function Footer({ children }: PropsWithChildren) {
 }
 
 interface ScreenProps extends PropsWithChildren {
-  /** Buttons that stay under the thumb while the content scrolls, the main one first. */
+  /** Buttons that stay under the thumb while the content scrolls. */
   footer?: ReactNode;
 }
 
@@ -50,14 +50,16 @@ export function Screen({ footer, children }: ScreenProps) {
   const scrollProps = useScreenScrollProps();
   return (
     <>
-      <ScrollView {...scrollProps}>{children}</ScrollView>
+      <ScrollView {...scrollProps}>
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
       {footer && <Footer>{footer}</Footer>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingTop: spacing.xs },
+  content: { gap: spacing.md },
   footer: { gap: spacing.sm, paddingTop: spacing.sm },
-  landscapeFooter: { flexDirection: 'row-reverse' },
+  landscapeFooter: { flexDirection: 'row' },
 });

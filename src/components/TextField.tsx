@@ -1,25 +1,37 @@
-import { useState, type ComponentProps } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useState } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, radii, sizes, spacing, typography } from '@/theme';
 
+import { SectionTitle } from './SectionTitle';
 import { Text } from './Text';
 
-interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'style' | 'onFocus'> {
+interface TextFieldProps<Values extends FieldValues, Output> extends Omit<TextInputProps, 'style' | 'onFocus'> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
   label: string;
-  error?: string;
-  /** Shown while there is no `error`. */
+  /** Shown while the field has no error. */
   warning?: string;
 }
 
-export function TextField({ label, error, warning, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  warning,
+  onBlur,
+  ...inputProps
+}: TextFieldProps<Values, Output>) {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
   const [isFocused, setFocused] = useState(false);
-  const message = error ?? warning;
+  const message = error?.message ?? warning;
   return (
     <View style={styles.field}>
-      <Text variant="overline" color="textSecondary" aria-hidden style={styles.caption}>
-        {label}
-      </Text>
+      <SectionTitle title={label} />
       <TextInput
         accessibilityLabel={label}
         accessibilityHint={message}
@@ -29,12 +41,15 @@ export function TextField({ label, error, warning, onBlur, ...inputProps }: Text
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         {...inputProps}
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, isFocused && styles.focused, error !== undefined && styles.invalid]}
+        style={[styles.input, isFocused && styles.focused, error && styles.invalid]}
       />
       {message !== undefined && (
         <Text role="alert" variant="footnote" color={error ? 'dangerText' : 'warning'} style={styles.caption}>

@@ -42,14 +42,15 @@ export function RootLayout() {
           >
             <Stack.Screen name="index" options={{ ...PAGE_OPTIONS, title: 'Connections' }} />
             <Stack.Screen name="profile" options={SHEET_OPTIONS} />
-            <Stack.Screen name="detect" options={{ ...SHEET_OPTIONS, title: 'Detect' }} />
-            <Stack.Screen name="pair" options={{ ...SHEET_OPTIONS, title: 'Pair' }} />
+            <Stack.Screen name="detect" options={SHEET_OPTIONS} />
+            <Stack.Screen name="pair" options={SHEET_OPTIONS} />
             <Stack.Screen name="preflight" options={{ ...PAGE_OPTIONS, title: 'Preflight' }} />
             <Stack.Screen
               name="tracking"
               options={{ title: 'Viewfinder', headerShown: false, gestureEnabled: false, autoHideHomeIndicator: true }}
             />
             <Stack.Screen name="takes" options={{ ...PAGE_OPTIONS, title: 'Takes' }} />
+            <Stack.Screen name="rename" options={SHEET_OPTIONS} />
             <Stack.Screen name="help" options={{ ...PAGE_OPTIONS, title: 'Help' }} />
             <Stack.Screen name="+not-found" options={{ ...PAGE_OPTIONS, title: 'Not Found' }} />
           </Stack>

@@ -4,11 +4,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { announceMessage } from '@/components/announceMessage';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -22,6 +23,11 @@ const APPEARANCES = {
   info: { icon: Info, color: 'text', durationMs: 4000 },
   error: { icon: CircleAlert, color: 'dangerText', durationMs: 8000 },
 } as const;
+const WRITE_FAILURE_NOTICE: Notice = {
+  kind: 'error',
+  title: 'Couldn’t save on this phone',
+  message: 'Takes still reach Blender. Free up storage, then retry from Takes.',
+};
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 /** Clears the navigation bar, and Tracking's readouts in landscape. */
 const TOP_BAR_HEIGHT = 64;
@@ -69,13 +75,20 @@ const TOAST_CONFIG: ToastConfig = {
 /** Shows each notice above every screen and sheet. */
 export const Toasts = observer(function Toasts() {
   const { haptics } = useServices();
-  const { notices, phone } = useStores();
+  const { notices, phone, tracker } = useStores();
   const notice = notices.latestNotice;
+  // Tracking has no room for the banner that the other screens show.
+  const hasHiddenWriteFailure =
+    tracker.isScreenVisible && notices.storageIssues.some(({ kind }) => kind === 'writeFailed');
+
+  useEffect(() => {
+    if (hasHiddenWriteFailure) notices.showNotice(WRITE_FAILURE_NOTICE);
+  }, [hasHiddenWriteFailure, notices]);
 
   useEffect(() => {
     if (!notice) return;
     Toast.show({ type: 'notice', props: notice, visibilityTime: APPEARANCES[notice.kind].durationMs });
-    AccessibilityInfo.announceForAccessibility([notice.title, notice.message].filter(Boolean).join('. '));
+    announceMessage([notice.title, notice.message].filter(Boolean).join('. '));
     if (notice.kind !== 'info') haptics.playFeedback(notice.kind);
   }, [haptics, notice]);
 

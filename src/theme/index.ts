@@ -16,6 +16,8 @@ export const colors = {
   danger: '#FF453A',
   /** `danger` is below 4.5:1 on `control`. */
   dangerText: '#FF6961',
+  /** A red background on which `text` exceeds 4.5:1. */
+  dangerFill: '#D70015',
   success: '#30D158',
   warning: '#FF9F0A',
 } as const;

@@ -1,0 +1,1 @@
+export { parsePairingParameters, type PairingRequest } from '@/link/pairingLink';

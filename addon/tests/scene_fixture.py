@@ -171,6 +171,23 @@ class SceneTestCase(unittest.TestCase):
     def save_and_reopen_file(self):
         bpy.ops.wm.open_mainfile(filepath=self.save_file())
 
+    def prepare_render(self):
+        """Set up a minimal render of frame 25, and return a dictionary that receives the camera's location by frame."""
+        locations_by_frame = {}
+
+        def record_location(scene, depsgraph):
+            if depsgraph.mode == "RENDER":
+                locations_by_frame[scene.frame_current] = self.camera.evaluated_get(depsgraph).location[:]
+
+        bpy.app.handlers.frame_change_post.append(record_location)
+        self.addCleanup(bpy.app.handlers.frame_change_post.remove, record_location)
+        render = self.scene.render
+        render.engine, render.resolution_x, render.resolution_y = "CYCLES", 4, 4
+        render.filepath = str(self.create_temporary_directory() / "frame")
+        self.scene.cycles.samples, self.scene.cycles.use_denoising = 1, False
+        self.scene.frame_start = self.scene.frame_end = 25
+        return locations_by_frame
+
     def assert_close(self, actual, expected, tolerance=1e-5):
         np.testing.assert_allclose(np.array(actual), expected, rtol=0, atol=tolerance)
 

@@ -1,6 +1,7 @@
 """Bulk reads and writes of F-curve keys."""
 
-from collections.abc import Collection
+import hashlib
+from collections.abc import Collection, Iterable
 
 import bpy
 import numpy as np
@@ -35,6 +36,18 @@ def read_points(fcurve: bpy.types.FCurve, attribute: str = "co") -> FloatArray:
 
 def write_points(fcurve: bpy.types.FCurve, points: FloatArray, attribute: str = "co") -> None:
     fcurve.keyframe_points.foreach_set(attribute, points.astype(np.float32).ravel())
+
+
+def compute_key_checksum(fcurves: Iterable[bpy.types.FCurve]) -> str:
+    """Return a value that changes when the artist adds, moves or deletes a key."""
+    checksum = hashlib.sha256()
+    for fcurve in fcurves:
+        checksum.update(read_points(fcurve).tobytes())
+    return checksum.hexdigest()
+
+
+def compute_transform_checksum(action: bpy.types.Action) -> str:
+    return compute_key_checksum(get_transform_fcurves(action))
 
 
 def remove_fcurves(action: bpy.types.Action, data_paths: Collection[str]) -> None:

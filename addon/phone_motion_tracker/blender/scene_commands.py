@@ -67,10 +67,12 @@ def _apply_focus(session: SceneSession, camera: bpy.types.Object, distance_meter
 
 def switch_camera(session: SceneSession, command: SelectCamera | CreateCamera) -> OkReply:
     scene = bpy.context.scene
-    if isinstance(command, SelectCamera):
-        session.selection.select_camera(scene, get_camera_by_name(scene, command.camera_name))
-    else:
-        session.selection.select_camera(scene, create_camera(scene))
+    camera = (
+        create_camera(scene) if isinstance(command, CreateCamera) else get_camera_by_name(scene, command.camera_name)
+    )
+    session.close_playback()
+    session.selection.select_camera(scene, camera)
+    if isinstance(command, CreateCamera):
         push_undo_step("Add Camera")
     session.return_to_live()
     return OkReply()

@@ -5,6 +5,7 @@ from bpy.app.handlers import persistent
 
 from .camera.selection import CameraSelection
 from .compatibility import get_save_end_handler_lists
+from .id_reference import IdReference
 from .scene_controller import get_scene_controller
 from .timeline import restore_timeline_settings
 
@@ -42,6 +43,7 @@ def _handle_undo_pre(*_arguments: object) -> None:
 
 @persistent
 def _handle_undo_post(*_arguments: object) -> None:
+    IdReference.invalidate_all()
     session = get_scene_controller().session
     session.camera_override.restore_stale_overrides()
     session.live.invalidate_attachment()

@@ -7,7 +7,7 @@ import bpy
 from ..network.errors import ProtocolError
 from ..network.messages import Pose
 from .camera.binding import CameraBinding
-from .camera.inspection import is_camera_editable
+from .camera.inspection import get_camera_in_scene, is_camera_editable
 from .camera.live_control import LiveControl
 from .camera.override import CameraOverride
 from .camera.selection import CameraSelection
@@ -31,9 +31,9 @@ class SceneSession:
     def get_camera(self) -> bpy.types.Object | None:
         """Return the camera that is recording, else the one that plays a take, else the selected one."""
         if recording := self.recorder.get_running_recording():
-            return recording.camera_reference.resolve(bpy.context.scene.objects)
+            return get_camera_in_scene(recording.camera_reference.resolve(bpy.data.objects))
         if self.playback:
-            return self.camera_override.get_camera()
+            return get_camera_in_scene(self.camera_override.get_camera())
         return self.selection.get_camera(bpy.context.scene)
 
     def is_live(self) -> bool:

@@ -30,8 +30,8 @@ class TakeProperties(bpy.types.PropertyGroup):
     baked_camera: PointerProperty(type=bpy.types.Object)
     baked_action: PointerProperty(type=bpy.types.Action)
     baked_data_action: PointerProperty(type=bpy.types.Action)
-    # Marks a temporary copy of the artist's action, without the channels that the phone controls.
-    is_live_copy: BoolProperty()
+    # Set only on a temporary copy of the artist's action, which lacks the channels that the phone controls.
+    live_copy_checksum: StringProperty()
 
 
 class AnimationSnapshot(bpy.types.PropertyGroup):

@@ -1,4 +1,4 @@
-"""Real-time playback of a frame range, after which the artist's frame and settings are restored."""
+"""Real-time playback of a frame range, after which the artist's frame, camera and settings are restored."""
 
 import math
 
@@ -16,6 +16,7 @@ class TimelineOverride:
 
     def __init__(self, scene: bpy.types.Scene, start_frame: float, end_frame: float) -> None:
         self._scene_reference = IdReference(scene)
+        self._initial_camera_reference = IdReference(scene.camera) if scene.camera else None
         self._initial_frame: float = scene.frame_current + scene.frame_subframe
         self.start_frame = start_frame
         self.end_frame = end_frame
@@ -43,6 +44,9 @@ class TimelineOverride:
 
     def close(self) -> None:
         restore_timeline_settings()
+        scene = self._scene_reference.resolve(bpy.data.scenes)
+        if scene and self._initial_camera_reference:
+            scene.camera = self._initial_camera_reference.resolve(bpy.data.objects) or scene.camera
         self.seek_frame(self._initial_frame, paused=True)
 
 

@@ -5,7 +5,7 @@ from collections.abc import Set
 import bpy
 
 from ..compatibility import assign_action, copy_action, get_fcurves, get_slot_handle
-from ..keyframes import remove_fcurves
+from ..keyframes import compute_key_checksum, remove_fcurves
 from ..stored_properties import AnimationSnapshot
 
 # With these AnimData settings, the assigned action replaces whatever the NLA does to the same channels.
@@ -23,7 +23,7 @@ def get_action(data_block: bpy.types.ID) -> bpy.types.Action | None:
 
 def protect_action(action: bpy.types.Action | None) -> None:
     """Add a fake user to an action that is about to lose its last user, because saving would then discard it."""
-    if action and action.users <= 1 and not action.phone_motion_tracker.is_live_copy:
+    if action and action.users <= 1 and not _is_unedited_live_copy(action):
         action.use_fake_user = True
 
 
@@ -72,8 +72,8 @@ def assign_live_animation(data_block: bpy.types.ID, original: AnimationSnapshot,
         replace_action(data_block, None)
     else:
         live_copy = copy_original_action(original, f"{original.action.name} (Live)")
-        live_copy.phone_motion_tracker.is_live_copy = True
         remove_fcurves(live_copy, controlled_paths)
+        live_copy.phone_motion_tracker.live_copy_checksum = compute_key_checksum(get_fcurves(live_copy))
         replace_action(data_block, live_copy)
     if not _get_nla_paths(data_block, original).isdisjoint(controlled_paths):
         data_block.animation_data.use_nla = False
@@ -92,8 +92,13 @@ def assign_take_animation(
 
 def remove_unused_live_copies() -> None:
     for action in list(bpy.data.actions):
-        if action.users == 0 and action.phone_motion_tracker.is_live_copy:
+        if action.users == 0 and _is_unedited_live_copy(action):
             bpy.data.actions.remove(action)
+
+
+def _is_unedited_live_copy(action: bpy.types.Action) -> bool:
+    checksum = action.phone_motion_tracker.live_copy_checksum
+    return bool(checksum) and checksum == compute_key_checksum(get_fcurves(action))
 
 
 def _get_nla_paths(data_block: bpy.types.ID, original: AnimationSnapshot) -> set[str]:

@@ -62,7 +62,7 @@ def keep_framing(camera: bpy.types.Object) -> None:
     store_snapshot(camera, settings.kept_framing)
     settings.active_take_id = ""
     for action in filter(None, (get_action(camera), get_action(camera.data))):
-        action.phone_motion_tracker.is_live_copy = False
+        action.phone_motion_tracker.live_copy_checksum = ""
 
 
 def assign_take(camera: bpy.types.Object, take: TakeProperties) -> None:

@@ -15,6 +15,14 @@ from ..keyframes import TRANSFORM_PATHS, get_rotation_path
 _ADDITIVE_CONSTRAINT_TYPES = {"ARMATURE", "CHILD_OF", "FOLLOW_PATH", "COPY_SCALE", "LIMIT_SCALE", "MAINTAIN_VOLUME"}
 
 
+def get_camera_in_scene(camera: bpy.types.Object | None) -> bpy.types.Object | None:
+    """Return the argument if it is a camera in the current scene.
+
+    A deleted camera stays in the file while a take refers to it, and scene.camera can be any type of object.
+    """
+    return camera if camera and camera.type == "CAMERA" and camera.name in bpy.context.scene.objects else None
+
+
 def is_camera_editable(camera: bpy.types.Object) -> bool:
     return not any(
         data_block.library or (data_block.override_library and data_block.override_library.is_system_override)

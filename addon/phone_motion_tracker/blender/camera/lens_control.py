@@ -1,5 +1,7 @@
 """Applies the phone's lens values to one live camera."""
 
+from collections.abc import Mapping
+
 import bpy
 
 from ...network.messages import Pose
@@ -44,11 +46,11 @@ class LensControl:
         else:
             write_lens_values(camera, values)
 
-    def get_ignored_channels(self, camera: bpy.types.Object) -> set[LensChannel]:
-        """Return the channels on which the camera does not show the value that the poses repeat."""
+    def get_ignored_values(self, camera: bpy.types.Object) -> Mapping[LensChannel, float | None]:
+        """Return the values that poses repeat but the camera does not show. None stands for the first to arrive."""
         if self._pose_values is None:
-            return _get_animated_channels(camera)
-        return {channel for channel, value in self._pose_values.items() if value != self.controlled_values.get(channel)}
+            return dict.fromkeys(_get_animated_channels(camera))
+        return dict(self._pose_values.items() - self.controlled_values.items())
 
 
 def write_lens_values(camera: bpy.types.Object, values: dict[LensChannel, float]) -> None:

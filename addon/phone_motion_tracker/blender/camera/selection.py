@@ -7,7 +7,7 @@ import bpy
 from ...network.errors import ProtocolError
 from ..id_reference import IdReference
 from ..scene_settings import get_meters_per_unit
-from .inspection import require_editable_camera
+from .inspection import get_camera_in_scene, require_editable_camera
 
 # Relative to the 3D cursor: at eye level, and far enough back to show what is there.
 _NEW_CAMERA_OFFSET_METERS = (0, -6, 1.6)
@@ -26,11 +26,8 @@ class CameraSelection:
             self._camera_reference = None
         self._scene_camera_name = scene_camera_name
 
-        camera = self._camera_reference.resolve(scene.objects) if self._camera_reference else None
-        # scene.camera can be any type of object, and still refers to a deleted camera that has other users.
-        if camera is None and scene.camera and scene.camera.name in scene.objects:
-            camera = scene.camera
-        return camera if camera and camera.type == "CAMERA" else None
+        pinned_camera = self._camera_reference.resolve(bpy.data.objects) if self._camera_reference else None
+        return get_camera_in_scene(pinned_camera) or get_camera_in_scene(scene.camera)
 
     def pin_camera(self, scene: bpy.types.Scene, camera: bpy.types.Object) -> None:
         self._camera_reference = IdReference(camera)

@@ -1,13 +1,11 @@
 """The takes in the open file. A take is the property group on its transform action, which is `take.id_data`."""
 
-import hashlib
-
 import bpy
 
 from ...network.errors import ProtocolError
 from ...network.replies import TakeSummary
-from ..camera.inspection import require_editable_camera
-from ..keyframes import get_transform_fcurves, read_points
+from ..camera.inspection import get_camera_in_scene, require_editable_camera
+from ..keyframes import get_transform_fcurves
 from ..stored_properties import FORMAT_VERSION, TakeProperties
 
 # Blender's 63 bytes, less the ".001" that it appends to a name that is in use.
@@ -40,12 +38,8 @@ def get_take(take_id: str | None, action_name: str | None = None) -> TakePropert
     raise ProtocolError(f"the open file has no take {take_id or action_name!r}", "take_not_found")
 
 
-def find_take_camera(take: TakeProperties) -> bpy.types.Object | None:
-    return take.camera if take.camera and take.camera.name in bpy.context.scene.objects else None
-
-
 def get_take_camera(take: TakeProperties) -> bpy.types.Object:
-    if find_take_camera(take) is None:
+    if get_camera_in_scene(take.camera) is None:
         message = f"camera {get_camera_name(take)!r} of take {take.take_name!r} is not in the scene"
         raise ProtocolError(message, "camera_not_found")
     return require_editable_camera(take.camera)
@@ -62,14 +56,6 @@ def get_frame_range(take: TakeProperties) -> tuple[float, float]:
         raise ProtocolError("no keyframes", "no_keyframes")
     end_frames = [fcurve.keyframe_points[index].co.x for fcurve in fcurves for index in (0, -1)]
     return min(end_frames), max(end_frames)
-
-
-def compute_key_checksum(action: bpy.types.Action) -> str:
-    """Return a value that changes when the artist edits a transform key."""
-    checksum = hashlib.sha256()
-    for fcurve in get_transform_fcurves(action):
-        checksum.update(read_points(fcurve).tobytes())
-    return checksum.hexdigest()
 
 
 def summarize_take(take: TakeProperties) -> TakeSummary:
@@ -100,6 +86,10 @@ def rename_take(take: TakeProperties, name: str) -> None:
 
 
 def remove_take(take: TakeProperties) -> None:
-    """A baked camera is independent of its take, and remains."""
-    for action in filter(None, (take.data_action, take.unsmoothed_action, take.id_data)):
-        bpy.data.actions.remove(action)
+    """The baked camera remains, and so does an action that the artist uses elsewhere, as in an NLA strip."""
+    actions = [action for action in (take.id_data, take.data_action, take.unsmoothed_action) if action]
+    take.id_data.property_unset("phone_motion_tracker")
+    for action in actions:
+        action.use_fake_user = False
+        if action.users == 0:
+            bpy.data.actions.remove(action)

@@ -5,10 +5,11 @@ from bpy.props import IntProperty, StringProperty
 from bpy.types import Context, UILayout, WindowManager
 
 from ..camera.idle_state import get_active_take, is_active_take
+from ..camera.inspection import get_camera_in_scene
 from ..scene_controller import get_scene_controller
 from ..sidebar import MAIN_PANEL_ID, SidebarPanelMixin, draw_paragraph
 from ..stored_properties import TakeProperties
-from .library import find_take, find_take_camera, list_takes, summarize_take
+from .library import find_take, list_takes, summarize_take
 
 
 def format_duration(duration_seconds: float) -> str:
@@ -92,7 +93,7 @@ def _draw_original_row(layout: UILayout, camera: bpy.types.Object) -> None:
 def _draw_take_controls(layout: UILayout, take: TakeProperties) -> None:
     session, summary = get_scene_controller().session, summarize_take(take)
     is_shown = session.playback is not None and session.playback.take_id == take.take_id
-    has_camera = find_take_camera(take) is not None
+    has_camera = get_camera_in_scene(take.camera) is not None
     if has_camera:
         layout.label(text=f"{summary.camera_name}, {summary.frame_count:,} frames", icon="CAMERA_DATA", translate=False)
     else:

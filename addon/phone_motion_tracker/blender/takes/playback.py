@@ -5,11 +5,12 @@ import bpy
 from ...network.replies import PlaybackState
 from ..camera.animation import get_action
 from ..camera.idle_state import assign_take
+from ..camera.inspection import get_camera_in_scene
 from ..camera.override import CameraOverride
 from ..stored_properties import TakeProperties
 from ..timeline import TimelineOverride
 from ..window_operators import is_animation_playing
-from .library import find_take, find_take_camera, get_frame_range, get_take_camera
+from .library import find_take, get_frame_range, get_take_camera
 
 
 class TakePlayback:
@@ -21,6 +22,7 @@ class TakePlayback:
         camera_override.acquire(camera)
         assign_take(camera, take)
         self.timeline = TimelineOverride(bpy.context.scene, *frame_range)
+        bpy.context.scene.camera = camera
 
     def seek_frame(self, frame: float | None, *, paused: bool) -> None:
         """A frame of None selects the take's first."""
@@ -32,7 +34,11 @@ class TakePlayback:
     def is_valid(self) -> bool:
         """Return False after the artist has deleted the take or its camera, or assigned another action."""
         take = find_take(self.take_id)
-        return take is not None and find_take_camera(take) is not None and get_action(take.camera) == take.id_data
+        return (
+            take is not None
+            and get_camera_in_scene(take.camera) is not None
+            and get_action(take.camera) == take.id_data
+        )
 
     def get_state(self) -> PlaybackState:
         # In a window, the artist can also play and pause with Blender's own controls.

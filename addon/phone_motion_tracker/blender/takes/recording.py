@@ -42,7 +42,7 @@ class Recording:
 
         self.meters_per_unit = get_meters_per_unit(scene)
         self.initial_lens_values = {channel: channel.read_value(camera) for channel in LENS_CHANNELS}
-        self.ignored_lens_channels = binding.lens.get_ignored_channels(camera)
+        self.ignored_lens_values = binding.lens.get_ignored_values(camera)
         self.controlled_lens_channels = set(binding.lens.controlled_values)
         self.lens_commands: dict[LensChannel, dict[int, float]] = {channel: {} for channel in LENS_CHANNELS}
 

@@ -8,9 +8,9 @@ import numpy as np
 from ...recording.quaternions import FloatArray
 from ...recording.rotation_channels import convert_to_channels, convert_to_quaternions
 from ...recording.smoothing import smooth_rotations, smooth_vectors
-from ..keyframes import get_rotation_path, get_transform_fcurves, read_points, write_points
+from ..keyframes import compute_transform_checksum, get_rotation_path, get_transform_fcurves, read_points, write_points
 from ..stored_properties import TakeProperties
-from .library import compute_key_checksum, format_id_name, get_frame_range
+from .library import format_id_name, get_frame_range
 
 # Blender treats keys that are closer than this as being on the same frame.
 _FRAME_TOLERANCE = 0.01
@@ -29,7 +29,7 @@ def smooth_take(take: TakeProperties, strength: float) -> None:
         _write_key_values(fcurve, values)
     take.id_data.update_tag()
 
-    take.key_checksum = compute_key_checksum(take.id_data)
+    take.key_checksum = compute_transform_checksum(take.id_data)
     take.smoothing_strength = strength
     take.is_baked = False
     if strength == 0:
@@ -38,7 +38,7 @@ def smooth_take(take: TakeProperties, strength: float) -> None:
 
 def get_source_action(take: TakeProperties) -> bpy.types.Action:
     """Return the action that smoothing starts from: the take's own if the artist edited it since the last write."""
-    is_source_valid = take.unsmoothed_action and take.key_checksum == compute_key_checksum(take.id_data)
+    is_source_valid = take.unsmoothed_action and take.key_checksum == compute_transform_checksum(take.id_data)
     return take.unsmoothed_action if is_source_valid else take.id_data
 
 

@@ -7,12 +7,12 @@ from ...recording.pose_buffer import PoseSeries
 from ...recording.quaternions import FloatArray
 from ...recording.resampling import merge_lens_changes, resample_poses
 from ..camera.animation import copy_original_action, get_action_paths, get_animated_paths
-from ..camera.idle_state import set_active_take
+from ..camera.idle_state import set_active_take, store_idle_state
 from ..camera.lens_channels import FOCUS_DISTANCE, LENS_CHANNELS, LensChannel
 from ..compatibility import create_action, get_fcurves
-from ..keyframes import TRANSFORM_PATHS, write_scalar_keys, write_transform_keys
+from ..keyframes import TRANSFORM_PATHS, compute_transform_checksum, write_scalar_keys, write_transform_keys
 from ..stored_properties import FORMAT_VERSION, AnimationSnapshot, TakeProperties
-from .library import compute_key_checksum, find_take, list_takes, rename_take
+from .library import find_take, list_takes, rename_take
 from .recording import Recording
 from .smoothing import discard_smoothing, get_source_action, smooth_take
 
@@ -22,7 +22,9 @@ def write_take(recording: Recording) -> TakeProperties | None:
     take = find_take(recording.take_id)
     poses = recording.poses.get_series(recording.last_sequence_number)
     # Completing a partial take that the artist has edited would discard those edits.
-    if poses is None or (take and compute_key_checksum(get_source_action(take)) != recording.written_key_checksum):
+    if poses is None or (
+        take and compute_transform_checksum(get_source_action(take)) != recording.written_key_checksum
+    ):
         return take
 
     if take is None:
@@ -40,7 +42,11 @@ def write_take(recording: Recording) -> TakeProperties | None:
 
 def _create_take(recording: Recording) -> TakeProperties:
     camera = recording.camera_reference.resolve(bpy.data.objects)
-    original = camera.phone_motion_tracker.original if camera else None
+    original = None
+    if camera:
+        # Undo during the take can have removed the stored original.
+        store_idle_state(camera)
+        original = camera.phone_motion_tracker.original
     take = _create_take_action("OBJECT", original.object_animation if original else None).phone_motion_tracker
     take.data_action = _create_take_action("CAMERA", original.data_animation if original else None)
     take.take_number = max((other.take_number for other in list_takes()), default=0) + 1
@@ -77,16 +83,16 @@ def _write_keys(take: TakeProperties, recording: Recording, poses: PoseSeries) -
             _write_lens_keys(take, recording, channel, frames, keys.lens_values[channel.pose_field])
     take.frame_count = len(frames)
     take.is_baked = False
-    take.key_checksum = recording.written_key_checksum = compute_key_checksum(take.id_data)
+    take.key_checksum = recording.written_key_checksum = compute_transform_checksum(take.id_data)
 
 
 def _write_lens_keys(
     take: TakeProperties, recording: Recording, channel: LensChannel, frames: FloatArray, pose_values: FloatArray
 ) -> None:
     """Key what the camera showed: its own value or animation until the operator's first change."""
-    values = merge_lens_changes(
-        pose_values, recording.lens_commands[channel], ignore_initial_value=channel in recording.ignored_lens_channels
-    )
+    ignored_values = recording.ignored_lens_values
+    is_ignored = channel in ignored_values and ignored_values[channel] in (None, pose_values[0])
+    values = merge_lens_changes(pose_values, recording.lens_commands[channel], ignore_initial_value=is_ignored)
     values *= channel.convert_to_scene_units(1, recording.meters_per_unit)
     is_unchanged = np.isnan(values)
     values[is_unchanged] = recording.initial_lens_values[channel]

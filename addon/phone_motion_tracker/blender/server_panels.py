@@ -9,17 +9,14 @@ from ..network.server import ConnectionStatus
 from . import server_runtime
 from .preferences import get_preferences
 from .qr_icon import get_qr_icon_id
-from .sidebar import MAIN_PANEL_ID, SidebarPanelMixin, draw_paragraph
+from .sidebar import MAIN_PANEL_ID, SidebarPanelMixin, draw_paragraph, get_content_width_units
 
-# template_icon measures in rows of this height, at a resolution scale of 1.
-ROW_HEIGHT_PIXELS = 20
-QR_MARGIN_PIXELS = 45
-MAX_QR_ROW_COUNT = 14
+MAX_QR_SIZE_UNITS = 14
 
 STORE_ISSUE_TEXTS: dict[StoreIssue, str] = {
-    "unreadable": "Phones can't be remembered: {path} can't be read. Repair or delete it.",
-    "newer_version": "Phones can't be remembered: {path} is from a newer version. Update the add-on.",
-    "write_failed": "Your change wasn't saved: {path} can't be written. Check its permissions and the disk space.",
+    "unreadable": "Phones can't be remembered: {name} can't be read. Repair or delete it.",
+    "newer_version": "Phones can't be remembered: {name} is from a newer version. Update the add-on.",
+    "write_failed": "Your change wasn't saved: {name} can't be written. Check its permissions and the disk space.",
 }
 
 
@@ -79,7 +76,9 @@ class PHONE_MOTION_TRACKER_PT_main(SidebarPanelMixin, bpy.types.Panel):
                 draw_paragraph(layout.box(), f"{advice} ({server.error_log.last_error:.120})", "ERROR")
         store = server_runtime.get_device_store()
         if store.issue is not None:
-            draw_paragraph(layout.box(), STORE_ISSUE_TEXTS[store.issue].format(path=store.path), "ERROR")
+            box = layout.box()
+            draw_paragraph(box, STORE_ISSUE_TEXTS[store.issue].format(name=store.path.name), "ERROR")
+            box.operator("wm.path_open", text="Open Folder", icon="FILE_FOLDER").filepath = str(store.path.parent)
 
 
 class PHONE_MOTION_TRACKER_MT_addresses(bpy.types.Menu):
@@ -113,10 +112,9 @@ class PHONE_MOTION_TRACKER_PT_pairing(SidebarPanelMixin, bpy.types.Panel):
         if server is None or (address := server.discovery.get_selected_address()) is None:
             draw_paragraph(layout, "No network. Connect this computer to the same Wi-Fi as the phone.", "ERROR")
             return
-        width_pixels = context.region.width / context.preferences.system.ui_scale - QR_MARGIN_PIXELS
         icon_id = get_qr_icon_id(server.discovery.build_pairing_link(address, server.access.pairing_code))
-        layout.template_icon(icon_value=icon_id, scale=min(width_pixels / ROW_HEIGHT_PIXELS, MAX_QR_ROW_COUNT))
-        draw_paragraph(layout, "Scan with the iPhone's Camera, or enter in the app:")
+        layout.template_icon(icon_value=icon_id, scale=min(get_content_width_units(), MAX_QR_SIZE_UNITS))
+        draw_paragraph(layout, "Scan with the iPhone's Camera, or type:")
 
         columns = layout.split(factor=0.3)
         names, values = columns.column(), columns.column()
@@ -146,4 +144,4 @@ class PHONE_MOTION_TRACKER_PT_devices(SidebarPanelMixin, bpy.types.Panel):
         for device in denied_devices:
             draw_device_row(self.layout, device.name, "CANCEL", "phone_motion_tracker.approve_device", device.key)
         if not approved_names and not denied_devices:
-            draw_paragraph(self.layout, "Phones you allow appear here.")
+            draw_paragraph(self.layout, "Phones that you allow are listed here.")

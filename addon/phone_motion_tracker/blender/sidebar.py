@@ -5,9 +5,11 @@ import textwrap
 import bpy
 
 MAIN_PANEL_ID = "PHONE_MOTION_TRACKER_PT_main"
-# At a resolution scale of 1, with the default font.
-CHARACTER_WIDTH_PIXELS = 6
-TEXT_MARGIN_PIXELS = 85
+# Blender's layout unit is the size of an icon button, here at a resolution scale of 1.
+UNIT_PIXELS = 20
+TABS_AND_MARGINS_UNITS = 2.25
+ICON_AND_BOX_UNITS = 1.75
+CHARACTERS_PER_UNIT = 3.1
 
 
 class SidebarPanelMixin:
@@ -25,11 +27,15 @@ def redraw_sidebars() -> None:
                     region.tag_redraw()
 
 
+def get_content_width_units() -> float:
+    return bpy.context.region.width / bpy.context.preferences.system.ui_scale / UNIT_PIXELS - TABS_AND_MARGINS_UNITS
+
+
 def draw_paragraph(layout: bpy.types.UILayout, text: str, icon: str = "NONE") -> None:
     """Draw text as several labels, because a label does not wrap."""
-    width_pixels = bpy.context.region.width / bpy.context.preferences.system.ui_scale - TEXT_MARGIN_PIXELS
+    width_units = get_content_width_units() - (0 if icon == "NONE" else ICON_AND_BOX_UNITS)
     column = layout.column(align=True)
     column.scale_y = 0.85
-    for line in textwrap.wrap(text, max(int(width_pixels / CHARACTER_WIDTH_PIXELS), 10)):
+    for line in textwrap.wrap(text, max(int(width_units * CHARACTERS_PER_UNIT), 10)):
         column.label(text=line, icon=icon, translate=False)
         icon = "NONE" if icon == "NONE" else "BLANK1"

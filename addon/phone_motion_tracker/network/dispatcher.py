@@ -43,10 +43,15 @@ class Dispatcher:
         self._now_seconds = now_seconds
         self._pending_poses: list[Pose] = []
 
-    def set_time(self, now_seconds: float) -> None:
+    def begin_poll(self, now_seconds: float) -> None:
         self._now_seconds = now_seconds
-        for counter in (self.pose_rate, self._message_rate, self._hello_handler.unapproved_rate):
-            counter.advance_window(now_seconds)
+        self._message_rate.advance_window(now_seconds)
+        self._hello_handler.unapproved_rate.advance_window(now_seconds)
+
+    def end_poll(self) -> None:
+        self._flush_poses()
+        # The poses of this poll were sent before it, so they belong to the window that ends now.
+        self.pose_rate.advance_window(self._now_seconds)
 
     def handle_message(self, endpoint: Endpoint, data: bytes) -> None:
         session = self._sessions.find_session(endpoint)
@@ -60,7 +65,7 @@ class Dispatcher:
         try:
             envelope = decode_envelope(data)
             if envelope.message_type != "pose":
-                self.flush_poses()
+                self._flush_poses()
             if envelope.message_type == "hello":
                 self._hello_handler.handle_hello(endpoint, envelope, self._now_seconds)
             elif device is not None and envelope.message_type not in IGNORED_MESSAGE_TYPES:
@@ -72,10 +77,10 @@ class Dispatcher:
                 endpoint.send(encode_error(envelope, protocol_error))
 
     def handle_close(self, endpoint: Endpoint) -> None:
-        self.flush_poses()
+        self._flush_poses()
         self._sessions.detach_endpoint(endpoint)
 
-    def flush_poses(self) -> None:
+    def _flush_poses(self) -> None:
         """Hand consecutive poses to the scene in one call, so that a backlog moves the camera once."""
         if self._pending_poses:
             poses, self._pending_poses = self._pending_poses, []
@@ -92,7 +97,8 @@ class Dispatcher:
             case Pose():
                 if session is self._sessions.control_owner:
                     self._pending_poses.append(message)
-                    self.pose_rate.count_event(session.device.key)
+                    if message.take_id is None:
+                        self.pose_rate.count_event(session.device.key)
             case Ping():
                 endpoint.send(encode_pong(message.ping_number))
             case PreviewAck():

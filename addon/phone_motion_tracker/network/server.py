@@ -85,14 +85,14 @@ class Server:
     def poll(self) -> None:
         """Never raises. Each stage is guarded by itself, so that one that keeps failing does not starve the others."""
         now_seconds = self._last_poll_seconds = self._get_time_seconds()
-        self._dispatcher.set_time(now_seconds)
+        self._dispatcher.begin_poll(now_seconds)
         is_drained = False
         # UDP is first so that a stop command on the WebSocket finds the poses that were sent before it.
         with self.error_log:
             is_drained = self._udp_server.poll(self._dispatcher.handle_message)
         with self.error_log:
             self._websocket_server.poll(now_seconds, self._dispatcher.handle_message, self._dispatcher.handle_close)
-        self._dispatcher.flush_poses()
+        self._dispatcher.end_poll()
         with self.error_log:
             self._commands.advance_jobs(now_seconds)
         with self.error_log:

@@ -1,5 +1,6 @@
 """Accepts WebSocket connections and reads them by polling."""
 
+import selectors
 import socket
 from collections.abc import Callable
 
@@ -20,6 +21,9 @@ class WebSocketServer:
         self._listener.setblocking(False)
         # Accepted sockets inherit this option. Nagle's algorithm would delay replies.
         self._listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, True)
+        # A failing accept() would cost as much as the rest of an idle poll.
+        self._listener_selector = selectors.DefaultSelector()
+        self._listener_selector.register(self._listener, selectors.EVENT_READ)
         self._connections: list[WebSocketConnection] = []
 
     def poll(
@@ -42,6 +46,7 @@ class WebSocketServer:
                 on_close(connection)
 
     def close(self) -> None:
+        self._listener_selector.close()
         self._listener.close()
         for connection in self._connections:
             connection.close(CloseReason.GOING_AWAY)
@@ -49,10 +54,11 @@ class WebSocketServer:
         self._connections.clear()
 
     def _accept_connections(self, now_seconds: float) -> None:
-        while len(self._connections) < MAX_SOCKETS:
+        while len(self._connections) < MAX_SOCKETS and self._listener_selector.select(timeout=0):
             try:
                 tcp_socket, (host, _) = self._listener.accept()
-            except (BlockingIOError, ConnectionError):
+            except OSError:
+                # The client has already reset the connection, or no file descriptor is left.
                 return
             self._connections.append(WebSocketConnection(tcp_socket, host, now_seconds))
 

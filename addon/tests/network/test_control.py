@@ -131,6 +131,15 @@ class ControlTest(ServerTestCase):
         expected = ConnectionStatus("iPhone", has_control=True, is_responding=True, poses_per_second=60)
         self.assertEqual(self.server.get_connection_status(), expected)
 
+    def test_a_blender_stall_does_not_distort_the_pose_rate(self):
+        client = self.connect_controlling_client()
+        for sequence_number in range(120):
+            client.send(create_pose(sequence_number))
+
+        self.advance_time(2)
+
+        self.assertEqual(self.server.get_connection_status().poses_per_second, 60)
+
     def test_reports_a_silent_device_as_not_responding(self):
         self.connect_controlling_client()
 

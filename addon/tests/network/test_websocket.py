@@ -1,3 +1,4 @@
+import random
 import socket
 import unittest
 from contextlib import suppress
@@ -8,6 +9,11 @@ from wsproto import events
 
 from .server_fixture import ServerTestCase
 from .socket_clients import LOOPBACK_HOST, Client, WebSocketClient
+
+HANDSHAKE_REQUEST = (
+    b"GET / HTTP/1.1\r\nHost: localhost\r\nOrigin: http://localhost\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n"
+    b"Sec-WebSocket-Version: 13\r\nSec-WebSocket-Key: AAAAAAAAAAAAAAAAAAAAAA==\r\n\r\n"
+)
 
 
 class TcpClient(Client):
@@ -73,6 +79,19 @@ class HandshakeTest(ServerTestCase):
                 client.wait_until(lambda client=client: client.is_closed)
 
                 self.assertEqual(client.received_bytes[:12], b"HTTP/1.1 400")
+
+    def test_a_corrupted_handshake_raises_no_exception(self):
+        generator = random.Random(5)
+
+        for _ in range(1000):
+            data = bytearray(HANDSHAKE_REQUEST)
+            data[generator.randrange(len(data))] = generator.choice(b"\x00\r\n :.,0x\xff")
+            with socket.create_connection((LOOPBACK_HOST, self.port + 1)) as tcp_socket:
+                tcp_socket.sendall(data)
+                self.server.poll()
+
+        self.assertIsNone(self.server.error_log.last_error)
+        self.assertEqual(self.create_client(WebSocketClient).http_status, 101)
 
     def test_closes_a_connection_whose_handshake_takes_over_5_seconds(self):
         client = self.create_client(TcpClient)

@@ -69,7 +69,7 @@ def _iterate_owners(
     depsgraph: bpy.types.Depsgraph, hit_object: bpy.types.Object, hit_matrix: Matrix
 ) -> Iterator[bpy.types.Object]:
     """Yield the objects whose visibility applies to a hit. For an instance, ray_cast names only its source."""
-    if hit_object.matrix_world == hit_matrix:
+    if hit_object.evaluated_get(depsgraph).matrix_world == hit_matrix:
         yield hit_object
     for instance in depsgraph.object_instances:
         if instance.is_instance and instance.matrix_world == hit_matrix and instance.object.original == hit_object:

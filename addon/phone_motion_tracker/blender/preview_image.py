@@ -9,13 +9,14 @@ import gpu
 import numpy as np
 from numpy.typing import NDArray
 
+from .scene_settings import get_render_aspect
+
 JPEG_QUALITY = 80
 
 
 def compute_preview_size(scene: bpy.types.Scene, long_side_pixels: int) -> tuple[int, int]:
     """Return the width and height, in square pixels, that have the scene's render aspect."""
-    render = scene.render
-    aspect = (render.resolution_x * render.pixel_aspect_x) / (render.resolution_y * render.pixel_aspect_y)
+    aspect = get_render_aspect(scene)
     short_side_pixels = max(1, round(long_side_pixels * min(aspect, 1 / aspect)))
     return (long_side_pixels, short_side_pixels) if aspect >= 1 else (short_side_pixels, long_side_pixels)
 
@@ -27,7 +28,8 @@ def draw_camera_view(
     camera: bpy.types.Object,
 ) -> None:
     """Draw with the shading of space. context must be that of a 3D view's POST_PIXEL draw handler."""
-    depsgraph = context.evaluated_depsgraph_get()
+    # evaluated_depsgraph_get() would evaluate pending changes, which deadlocks inside a draw handler.
+    depsgraph = context.view_layer.depsgraph
     view_matrix = camera.evaluated_get(depsgraph).matrix_world.normalized().inverted_safe()
     projection_matrix = camera.calc_matrix_camera(depsgraph, x=offscreen.width, y=offscreen.height)
     with _override_view(space, context.region_data, camera):
@@ -68,7 +70,7 @@ def _override_view(
 def read_rgb_pixels(offscreen: gpu.types.GPUOffScreen) -> NDArray[np.uint8]:
     """Return a contiguous array of shape (height, width, 3), top row first."""
     buffer = offscreen.texture_color.read()
-    # Before Blender 5, a multidimensional buffer reports its strides in reverse order.
+    # Before Blender 5.2, a multidimensional buffer reports its strides in reverse order.
     buffer.dimensions = offscreen.height * offscreen.width * 4
     rgba = np.frombuffer(buffer, dtype=np.uint8).reshape(offscreen.height, offscreen.width, 4)[::-1]
     # Copying whole channels is about four times faster than copying rgba[..., :3].

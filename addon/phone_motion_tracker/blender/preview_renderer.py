@@ -35,6 +35,7 @@ class PreviewRenderer:
         self._offscreen: gpu.types.GPUOffScreen | None = None
         self._pixels: NDArray[np.uint8] | None = None
         self._draw_seconds = 0.0
+        self._has_toggled_overlays = False
         self._drawn_view_key: tuple[object, ...] | None = None
         self._unanswered_request_count = 0
         self._failure_seconds: float | None = None
@@ -45,8 +46,10 @@ class PreviewRenderer:
 
         # Blender honours the persistent flag on functions, not on bound methods.
         @bpy.app.handlers.persistent
-        def invalidate_frame(*_arguments: object) -> None:
-            self._drawn_view_key = None
+        def invalidate_frame(_subject: object, depsgraph: bpy.types.Depsgraph | None = None) -> None:
+            if not (self._has_toggled_overlays and depsgraph and _is_grease_pencil_update(depsgraph)):
+                self._drawn_view_key = None
+            self._has_toggled_overlays = False
 
         for event_name in SCENE_CHANGE_EVENTS:
             handlers = getattr(bpy.app.handlers, event_name)
@@ -115,8 +118,7 @@ class PreviewRenderer:
             self._offscreen = gpu.types.GPUOffScreen(*size)
         draw_camera_view(self._offscreen, bpy.context, space, camera)
         self._pixels = read_rgb_pixels(self._offscreen)
-        # Toggling overlays tags Grease Pencil data. Evaluated any later, that would invalidate this frame.
-        bpy.context.evaluated_depsgraph_get()
+        self._has_toggled_overlays = space.overlay.show_overlays
         self._drawn_view_key = _get_view_key(space, camera)
         self._draw_seconds = time.perf_counter() - start_seconds
 
@@ -132,6 +134,11 @@ def _get_view_key(space: bpy.types.SpaceView3D, camera: bpy.types.Object) -> tup
     return (camera.as_pointer(), space.as_pointer(), space.shading.type)
 
 
+def _is_grease_pencil_update(depsgraph: bpy.types.Depsgraph) -> bool:
+    """Up to Blender 4.2, toggling overlays updates every Grease Pencil object."""
+    return {update.id.type for update in depsgraph.updates if isinstance(update.id, bpy.types.Object)} == {"GPENCIL"}
+
+
 def _get_visible_3d_areas() -> list[bpy.types.Area]:
     """Return the 3D views that show the current scene, largest first."""
     windows = [window for window in bpy.context.window_manager.windows if window.scene == bpy.context.scene]
@@ -142,7 +149,7 @@ def _get_visible_3d_areas() -> list[bpy.types.Area]:
 def _find_shading_space() -> bpy.types.SpaceView3D | None:
     """Return the 3D view whose shading the preview uses, from another workspace if no visible one is usable."""
     visible_areas = _get_visible_3d_areas()
-    if not visible_areas:
+    if bpy.app.background or not visible_areas:
         return None
     all_areas = (area for screen in bpy.data.screens for area in screen.areas if area.type == "VIEW_3D")
     spaces = (area.spaces.active for area in chain(visible_areas, all_areas))

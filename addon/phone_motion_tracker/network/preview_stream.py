@@ -48,6 +48,7 @@ class PreviewStream:
         self._acknowledged_frame_id = 0
         self._next_request_seconds = 0.0
         self._next_repeat_seconds = 0.0
+        self._is_frame_requested = False
 
     def start(self, long_side_pixels: int, send: Callable[[str], None]) -> None:
         self.stop()
@@ -75,9 +76,11 @@ class PreviewStream:
         frame = self._select_frame(now_seconds)
         if frame is not None:
             self._sent_frame_id += 1
+            self._is_frame_requested = False
             self._next_repeat_seconds = now_seconds + REPEAT_INTERVAL_SECONDS
             self._send(encode_preview_frame(self._sent_frame_id, frame))
         elif now_seconds >= self._next_request_seconds:
+            self._is_frame_requested = True
             self._source.request_frame()
 
     def _is_window_full(self) -> bool:
@@ -92,7 +95,9 @@ class PreviewStream:
                 self._next_request_seconds + FRAME_INTERVAL_SECONDS, now_seconds + frame.render_seconds
             )
             return frame
-        if self._newest_frame is None or now_seconds < self._next_repeat_seconds:
+        # A due request comes before a repeat, which would otherwise fill the window with an outdated view.
+        is_request_due = now_seconds >= self._next_request_seconds and not self._is_frame_requested
+        if self._newest_frame is None or is_request_due or now_seconds < self._next_repeat_seconds:
             return None
         if self._source.get_issue() is not None:
             self._newest_frame = None

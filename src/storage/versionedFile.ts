@@ -102,10 +102,11 @@ export class VersionedFile {
     this.writeThrottle.call();
   }
 
-  /** Writes pending data now, including data whose write failed. Never rejects. */
-  flush(): Promise<void> {
+  /** Writes pending data now, including data whose write failed. Resolves to false if it fails, and never rejects. */
+  async flush(): Promise<boolean> {
     this.writeThrottle.cancel();
-    return this.enqueueWrite();
+    await this.enqueueWrite();
+    return !this.hasLastWriteFailed;
   }
 
   private enqueueWrite(): Promise<void> {

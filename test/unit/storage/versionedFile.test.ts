@@ -111,6 +111,17 @@ describe('saving', () => {
     expect(issues).toEqual([{ kind: 'writeFailed', fileName: FILE_NAME }]);
   });
 
+  test.each([
+    [true, null],
+    [false, new Error('disk full')],
+  ])('flush resolves to %s when the write error is %s', async (expectedResult, writeError) => {
+    const files = new FakeFiles();
+    const { file } = await openFile(files);
+    files.writeError = writeError;
+
+    expect(await saveAndFlush(file, ['first'])).toBe(expectedResult);
+  });
+
   test('flush retries a failed write', async () => {
     const files = new FakeFiles();
     const { file } = await openFile(files);

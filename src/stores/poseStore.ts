@@ -2,6 +2,7 @@ import { EventEmitter } from 'eventemitter3';
 import { computed, makeAutoObservable, reaction } from 'mobx';
 
 import type { AddonLink, PoseMessage } from '@/link/addonLink';
+import { NEUTRAL_JOYSTICKS } from '@/motion/joystickMotion';
 import { MotionPipeline } from '@/motion/motionPipeline';
 import type { JoystickInput, MotionControls } from '@/motion/types';
 import type { Services } from '@/services';
@@ -15,8 +16,6 @@ import type { PhoneStore } from './phoneStore';
 import type { SettingsStore } from './settingsStore';
 import { STORE_OPTIONS } from './storeOptions';
 import type { TrackerStore } from './trackerStore';
-
-const CENTERED_JOYSTICKS: JoystickInput = { dolly: 0, truck: 0, pedestal: 0, pan: 0 };
 
 interface Dependencies {
   connection: ConnectionStore;
@@ -34,7 +33,7 @@ export class PoseStore {
   isHolding = false;
   /** The running AR session has produced a pose. */
   hasPose = false;
-  private joysticks = CENTERED_JOYSTICKS;
+  private joysticks = NEUTRAL_JOYSTICKS;
   private pipeline = new MotionPipeline();
   private latestPose: PoseMessage | null = null;
   private nextSequenceNumber = 0;
@@ -109,7 +108,7 @@ export class PoseStore {
     this.latestPose = null;
     this.hasPose = false;
     this.isHolding = false;
-    this.joysticks = CENTERED_JOYSTICKS;
+    this.joysticks = NEUTRAL_JOYSTICKS;
   }
 
   private processSample(sample: TrackerSample): void {

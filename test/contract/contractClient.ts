@@ -9,7 +9,7 @@ import type { SceneState } from '@/link/incomingMessages';
 import { openTransportSocket } from '@/link/transportSocket';
 
 import type { AddonUnderTest } from './addonUnderTest';
-import { createPose, recordLinkEvents } from './linkBuilders';
+import { createPose, createStartCommand, recordLinkEvents } from './linkBuilders';
 
 const cleanupCallbacks: (() => void)[] = [];
 
@@ -83,11 +83,6 @@ export async function openApprovedClient(addon: AddonUnderTest, targetOverrides:
   const client = openClient(addon, { pairingCode: code, ...targetOverrides });
   await client.waitForLive();
   return client;
-}
-
-export function createStartCommand(takeId: string) {
-  const startTimestampSeconds = createPose(0).timestampSeconds;
-  return { type: 'startTake', takeId, name: 'Take 1', fps: 24, firstSequenceNumber: 0, startTimestampSeconds } as const;
 }
 
 /** Opens a socket that exchanges wire messages as they are, for what the app itself never sends. */

@@ -25,3 +25,9 @@ export function createPose(sequenceNumber: number, overrides: Partial<PoseMessag
     ...overrides,
   };
 }
+
+/** Returns the command that starts a 24 FPS take at pose 0 of that stream. */
+export function createStartCommand(takeId: string) {
+  const startTimestampSeconds = createPose(0).timestampSeconds;
+  return { type: 'startTake', takeId, name: 'Take 1', fps: 24, firstSequenceNumber: 0, startTimestampSeconds } as const;
+}

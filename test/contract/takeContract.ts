@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'remeda';
 
 import type { AddonUnderTest } from './addonUnderTest';
-import { createStartCommand, openApprovedClient } from './contractClient';
+import { openApprovedClient } from './contractClient';
+import { createStartCommand } from './linkBuilders';
 
 export function describeTakeContract(getAddon: () => AddonUnderTest) {
   let client: Awaited<ReturnType<typeof openApprovedClient>>;
@@ -71,6 +72,14 @@ export function describeTakeContract(getAddon: () => AddonUnderTest) {
       expect(await stopTake(takeId, 60)).toMatchObject({ take: { frameCount: 25 } });
     });
 
+    test('starts a take while the previous one still lacks poses', async () => {
+      await stopTake(await client.startTake(), 60);
+
+      const result = await client.link.sendCommand(createStartCommand(randomUUID()));
+
+      expect(result.status).toBe('ok');
+    });
+
     test('excludes poses after lastSequenceNumber', async () => {
       const takeId = await client.startTake();
       client.sendPoses(range(1, 61));
@@ -91,15 +100,18 @@ export function describeTakeContract(getAddon: () => AddonUnderTest) {
       expect(await stopTake(take.takeId, 60)).toMatchObject({ take, savedTake: { actionName: take.actionName } });
     });
 
-    test('keeps the frames of a take when control ends', async () => {
-      const takeId = await client.startTake();
-      client.sendPoses(range(1, 31));
+    test.each([{ type: 'releaseControl' }, { type: 'acquireControl', streamId: 'new-stream' }] as const)(
+      'keeps the frames of a take that $type interrupts',
+      async (command) => {
+        const takeId = await client.startTake();
+        client.sendPoses(range(1, 31));
 
-      await client.runCommand({ type: 'releaseControl' });
-      await client.waitForScene((scene) => scene.interruptedTakeId === takeId);
+        await client.runCommand(command);
+        await client.waitForScene((scene) => scene.interruptedTakeId === takeId);
 
-      expect(await client.runCommand({ type: 'getTake', takeId })).toMatchObject({ take: { frameCount: 13 } });
-    });
+        expect(await client.runCommand({ type: 'getTake', takeId })).toMatchObject({ take: { frameCount: 13 } });
+      },
+    );
 
     test('completes a take after a reconnect', async () => {
       const takeId = await client.startTake();
@@ -199,11 +211,11 @@ export function describeTakeContract(getAddon: () => AddonUnderTest) {
       });
     });
 
-    test('stops playing at stop_playback', async () => {
+    test.each(['stopPlayback', 'releaseControl', 'createCamera'] as const)('stops playing at %s', async (type) => {
       await runTakeCommand('playTake', { paused: true });
       const { revision } = await client.waitForScene((scene) => scene.playback);
 
-      await client.runCommand({ type: 'stopPlayback' });
+      await client.runCommand({ type });
 
       expect(await client.waitForScene((scene) => scene.revision > revision)).toMatchObject({ playback: null });
     });

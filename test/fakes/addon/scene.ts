@@ -50,6 +50,10 @@ export class Scene {
     };
   }
 
+  get isRecording(): boolean {
+    return this.openTake?.isStopped === false;
+  }
+
   getState(): SharedSceneState {
     const { currentFrame, cameraName, previewIssue } = this.state;
     return {
@@ -67,7 +71,9 @@ export class Scene {
   }
 
   beginStream(streamId: string): void {
-    if (streamId !== this.streamId) this.recentPoses = [];
+    if (streamId === this.streamId) return;
+    this.interruptTake();
+    this.recentPoses = [];
     this.streamId = streamId;
   }
 
@@ -84,7 +90,7 @@ export class Scene {
 
   advanceTimeline(elapsedSeconds: number): void {
     const { playback, sceneFps } = this.state;
-    if (this.openTake || playback?.paused === false) this.state.currentFrame += elapsedSeconds * sceneFps;
+    if (this.isRecording || playback?.paused === false) this.state.currentFrame += elapsedSeconds * sceneFps;
     if (playback && this.state.currentFrame > playback.endFrame) this.state.currentFrame = playback.startFrame;
   }
 
@@ -113,10 +119,11 @@ export class Scene {
 
   /** True for a start command that the app repeats after a timeout. */
   isRecordingTake(takeId: string | undefined): boolean {
-    return this.openTake !== null && this.openTake.summary.takeId === takeId;
+    return this.isRecording && this.openTake?.summary.takeId === takeId;
   }
 
   startTake(command: MessageOfType<'rec'>): Reply {
+    if (!this.isRecording) this.interruptTake();
     this.openTake ??= this.beginRecording(command);
     const remainingFrameCount = Math.max(0, END_FRAME - this.openTake.timing.startFrame);
     return { type: 'ok', remainingRangeSeconds: remainingFrameCount / this.state.sceneFps };
@@ -124,6 +131,7 @@ export class Scene {
 
   stopTake({ takeId = this.openTake?.summary.takeId, lastSequenceNumber }: MessageOfType<'rec'>): Reply {
     const take = this.getTake({ takeId });
+    take.isStopped = true;
     if (!take.isComplete) {
       const missingRanges = lastSequenceNumber === undefined ? [] : take.listMissingRanges(lastSequenceNumber);
       if (missingRanges.length > 0) return { type: 'rec_missing', missingRanges };

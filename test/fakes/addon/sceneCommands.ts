@@ -5,6 +5,7 @@ import type { Scene } from './scene';
 import type { Take } from './take';
 
 const BAKE_STEP_COUNT = 10;
+const CREATED_CAMERA_NAME = 'Phone Camera';
 
 type SceneCommand = Exclude<
   AppCommand,
@@ -72,12 +73,12 @@ export function runSceneCommand(scene: Scene, command: SceneCommand): Reply {
       if (!state.cameraNames.includes(command.cameraName)) {
         throw new ProtocolError('camera_not_found', `the scene has no camera named ${command.cameraName}`);
       }
-      state.cameraName = command.cameraName;
+      Object.assign(state, { cameraName: command.cameraName, playback: null });
       return { type: 'ok' };
     case 'create_camera': {
-      const cameraCount = state.cameraNames.length;
-      state.cameraName = cameraCount === 0 ? 'Camera' : `Camera.${String(cameraCount).padStart(3, '0')}`;
-      state.cameraNames = [...state.cameraNames, state.cameraName];
+      const createdCount = state.cameraNames.filter((name) => name.startsWith(CREATED_CAMERA_NAME)).length;
+      const cameraName = CREATED_CAMERA_NAME + (createdCount === 0 ? '' : `.${String(createdCount).padStart(3, '0')}`);
+      Object.assign(state, { cameraName, cameraNames: [...state.cameraNames, cameraName], playback: null });
       return { type: 'ok' };
     }
   }

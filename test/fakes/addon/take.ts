@@ -18,6 +18,8 @@ interface TakeTiming {
 export class Take {
   /** False while the take records, and after an interruption. */
   isComplete = false;
+  /** True from the first stop command, although the take may still wait for resent poses. */
+  isStopped = false;
   private readonly posesBySequenceNumber = new Map<number, Pose>();
   private writtenPoses: Pose[] = [];
 

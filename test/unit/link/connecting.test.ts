@@ -4,7 +4,6 @@ import {
   createLinkFixture,
   createLiveFixture,
   createScriptedFixture,
-  deliverPackets,
   hasType,
   LEGACY_ADDON,
   TARGET,

@@ -69,6 +69,16 @@ test('reports the sender of an announcement that names another adapter', async (
   expect(await runScan(sockets, { ports: [] })).toMatchObject([{ host: '192.168.1.30', port: 9000 }]);
 });
 
+test('ignores another service that echoes the probe', async () => {
+  const { sockets } = createLinkFixture();
+  const echoSocket = sockets.bindUdpSocket(
+    { host: '192.168.1.30', port: 9000 },
+    { ...IGNORING_HANDLERS, onMessage: (text, sender) => echoSocket.send(text, sender) },
+  );
+
+  expect(await runScan(sockets)).toMatchObject([{ host: '192.168.1.20' }]);
+});
+
 test('finds a computer when the announcement port is in use', async () => {
   const { sockets } = createLinkFixture();
   sockets.openUdpSocket(9002, IGNORING_HANDLERS);

@@ -3,10 +3,12 @@ import {
   advanceTime,
   createLinkFixture,
   createLiveFixture,
+  createScriptedFixture,
   deliverPackets,
   hasType,
   LEGACY_ADDON,
 } from './linkFixture';
+import { getExample } from './protocolExamples';
 
 /** Returns a list that grows with the time of each later WebSocket attempt. */
 function captureAttemptTimes(sockets) {
@@ -154,6 +156,17 @@ describe('heartbeat', () => {
     await advanceTime(1000 + missedPongCount * 1000);
 
     expect(link.getState()).toMatchObject(expectedState);
+  });
+
+  test('does not count a pong that answers no ping', async () => {
+    const { link, sendToPhone } = await createScriptedFixture();
+    await sendToPhone(getExample('hello_ack'));
+    await advanceTime(2000);
+
+    await sendToPhone({ t: 'pong', n: 999 });
+    await advanceTime(1000);
+
+    expect(link.getState().status).toBe('lost');
   });
 
   test('clears the diagnostic at the next pong', async () => {

@@ -218,6 +218,15 @@ class PauseTest(SceneTestCase):
 
         self.assert_location((9, 10, 10))
 
+    def test_keeps_the_artists_position_for_a_stream_that_disconnects_meanwhile(self):
+        self.camera.location = (10, 10, 10)
+
+        self.controller.end_control()
+        self.controller.begin_control("stream")
+        self.send_pose((5, 0, 0))
+
+        self.assert_location((10, 10, 10))
+
 
 class ParentedCameraTest(SceneTestCase):
     def parent_camera(self, **parent_properties):

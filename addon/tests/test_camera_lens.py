@@ -54,6 +54,14 @@ class LensTest(LensTestCase):
 
         self.assert_values("dof.focus_distance", {1: 10, 13: 10, 25: 3})
 
+    def test_leaves_a_camera_that_shares_the_data_unchanged(self):
+        linked_duplicate = add_object("Side", self.camera.data)
+
+        self.record_and_release(1, hold_35_mm)
+
+        self.assertEqual(evaluate_object(linked_duplicate, 5).data.lens, 50)
+        self.assert_values("lens", {5: 35})
+
     def test_gives_each_take_its_own_lens(self):
         first_take_id = self.record_take(1, hold_35_mm)
         self.record_and_release(1, lambda _: {"focal_length_mm": 85, "focus_distance_meters": 2})

@@ -129,8 +129,33 @@ class RenderTest(SceneTestCase):
         self.prepare_render()
 
         bpy.ops.render.render(animation=True)
+        self.controller.update()
 
         self.assert_location((1, 2, 8))
+
+    def test_follows_the_phone_after_a_render_that_could_not_open_its_output(self):
+        self.record_take()
+        self.prepare_render()
+        render = self.scene.render
+        render.image_settings.file_format, render.ffmpeg.codec = "FFMPEG", "H264"
+        render.resolution_x = render.resolution_y = 33
+        with self.assertRaisesRegex(RuntimeError, "not divisible by 2"):
+            bpy.ops.render.render(animation=True)
+
+        self.controller.update()
+        self.send_pose((0, 5, 0))
+
+        self.assert_location((1, 2, 8))
+
+    def test_saves_an_open_take_before_rendering(self):
+        self.start_take()
+        self.controller.apply_poses(self.create_poses())
+        self.send_pose((0, 5, 0))
+        rendered_locations = self.prepare_render()
+
+        bpy.ops.render.render(animation=True)
+
+        self.assert_close(rendered_locations[25], (2, 2, 3))
 
     def test_renders_the_live_framing_of_a_camera_without_animation(self):
         self.move_phone((0, 5, 0))

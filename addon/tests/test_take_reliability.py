@@ -69,6 +69,25 @@ class PacketLossTest(RecoveryTestCase):
 
         self.assert_close(get_take_keys(take_id)[1][[0, -1]], (1, 2))
 
+    def test_ignores_a_recenter_that_overtakes_the_stop_command(self):
+        self.controller.begin_control("other stream")
+        take_id = self.start_take()
+        poses = self.create_poses(1, lambda seconds: {"position": (5 + seconds, 0, 0)})
+        self.controller.apply_poses(poses)
+
+        self.send_pose(recenter_count=1)
+        self.complete_take(take_id, poses)
+
+        self.assert_close(get_take_keys(take_id)[1][[0, -1]], (1, 2))
+
+    def test_applies_a_recenter_that_the_start_command_overtakes(self):
+        self.controller.begin_control("other stream")
+        self.send_pose((5, 0, 0))
+
+        take_id = self.record_take(1, lambda seconds: {"position": (seconds, 0, 0), "recenter_count": 1})
+
+        self.assert_close(get_take_keys(take_id)[1][[0, -1]], (1, 2))
+
     def test_writes_a_take_that_still_waits_for_poses_when_the_next_one_starts(self):
         take_id = self.start_take()
         self.controller.apply_poses(self.create_poses()[::2])

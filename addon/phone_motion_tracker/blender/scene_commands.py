@@ -5,7 +5,7 @@ import bpy
 from ..network.errors import ProtocolError
 from ..network.messages import BakeTake, CreateCamera, DeleteTake, Focus, PlayTake, SelectCamera, StartTake
 from ..network.replies import Job, OkReply
-from .camera.idle_state import set_focus_object_enabled, store_idle_state
+from .camera.idle_state import keep_framing, set_focus_object_enabled, store_idle_state
 from .camera.inspection import require_editable_camera
 from .camera.lens_channels import DEPTH_OF_FIELD, FOCUS_DISTANCE
 from .camera.lens_control import write_lens_values
@@ -61,6 +61,7 @@ def _apply_focus(session: SceneSession, camera: bpy.types.Object, distance_meter
         store_idle_state(camera)
         set_focus_object_enabled(camera, enabled=False)
         write_lens_values(camera, values)
+        keep_framing(camera)
     if recording := session.recorder.get_running_recording():
         recording.add_lens_command(values)
 
@@ -85,7 +86,7 @@ def play_take(session: SceneSession, command: PlayTake) -> OkReply:
 
 
 def stop_playback(session: SceneSession) -> OkReply:
-    if session.bake_fraction is None:
+    if session.get_operation_in_progress() is None:
         session.return_to_live()
     return OkReply()
 

@@ -59,8 +59,8 @@ class SceneController:
     def end_control(self) -> None:
         self.interrupt_take()
         self.session.live.end_stream()
-        # A bake does not need control, and releases the camera when it ends.
-        if self.session.bake_fraction is None:
+        # A bake or render that uses the playback needs no control.
+        if self.session.playback is None or self.session.get_operation_in_progress() is None:
             self.session.close_playback()
             self.session.camera_override.release()
 

@@ -27,12 +27,8 @@ def _handle_save_post(*_arguments: object) -> None:
 @persistent
 def _handle_render_init(*_arguments: object) -> None:
     session = get_scene_controller().session
-    session.render_guard.begin_render(is_polling=session.live.stream is not None)
-
-
-@persistent
-def _handle_render_end(*_arguments: object) -> None:
-    get_scene_controller().session.render_guard.end_render()
+    if session.live.stream:
+        session.render_guard.wait_until_suspended()
 
 
 @persistent
@@ -80,8 +76,6 @@ _HANDLERS = (
     (bpy.app.handlers.save_pre, _handle_save_pre),
     *((handler_list, _handle_save_post) for handler_list in get_save_end_handler_lists()),
     (bpy.app.handlers.render_init, _handle_render_init),
-    (bpy.app.handlers.render_complete, _handle_render_end),
-    (bpy.app.handlers.render_cancel, _handle_render_end),
     (bpy.app.handlers.undo_pre, _handle_undo_pre),
     (bpy.app.handlers.redo_pre, _handle_undo_pre),
     (bpy.app.handlers.undo_post, _handle_undo_post),

@@ -22,7 +22,7 @@ class SceneSession:
         self.camera_override = CameraOverride()
         self.selection = CameraSelection()
         self.live = LiveControl(self.camera_override)
-        self.render_guard = RenderGuard(self.camera_override)
+        self.render_guard = RenderGuard(self._suspend_for_render, self.camera_override.resume)
         self.recorder = TakeRecorder()
         self.playback: TakePlayback | None = None
         # Set while a bake steps through the playback.
@@ -49,7 +49,6 @@ class SceneSession:
         return "a render is running" if self.render_guard.is_active() else None
 
     def require_no_operation(self) -> None:
-        self.render_guard.update()
         if operation := self.get_operation_in_progress():
             raise ProtocolError(operation, "operation_in_progress")
 
@@ -67,13 +66,13 @@ class SceneSession:
             if new_poses and (camera := self._find_controllable_camera()):
                 binding = self.attach_camera(camera)
                 binding.apply_poses(camera, new_poses)
-                # The start command can overtake the pose that solves the base transform, or that reports a Recenter.
                 if recording := self.recorder.get_running_recording():
-                    recording.base_transform = binding.base_transform
+                    recording.update_base_transform(binding)
         self.recorder.add_poses(poses)
 
     def start_playback(self, take: TakeProperties) -> TakePlayback:
         if self.playback is None or self.playback.take_id != take.take_id:
+            self.live.end_pause()
             self.close_playback()
             self.playback = TakePlayback(take, self.camera_override)
         return self.playback
@@ -99,6 +98,19 @@ class SceneSession:
             self.recorder.interrupt_take()
             self.live.binding.hold_position()
             self.live.detach_camera()
+
+    def _suspend_for_render(self) -> None:
+        # The render takes over the timeline.
+        self.recorder.interrupt_take()
+        # A take under review is rendered as it is shown.
+        if self.playback and self.bake_fraction is None:
+            return
+        self.camera_override.suspend()
+        # So is a live camera that has no animation to play.
+        camera = self.camera_override.get_camera()
+        animation_data = camera.animation_data if camera else None
+        if not (animation_data and (animation_data.action or animation_data.nla_tracks)):
+            self.camera_override.resume()
 
     def _find_controllable_camera(self) -> bpy.types.Object | None:
         if self.live.is_paused or self.playback or self.render_guard.is_active():

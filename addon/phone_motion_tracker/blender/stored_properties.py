@@ -84,6 +84,7 @@ class TimelineSnapshot(bpy.types.PropertyGroup):
 
     format_version: IntProperty()
     is_stored: BoolProperty()
+    camera: PointerProperty(type=bpy.types.Object)
     sync_mode: StringProperty()
     use_preview_range: BoolProperty()
     frame_preview_start: IntProperty()

@@ -14,10 +14,11 @@ _MAX_FRAME = 1_048_574
 class TimelineOverride:
     """Uses the preview range, because the scene's own range also determines what is rendered."""
 
-    def __init__(self, scene: bpy.types.Scene, start_frame: float, end_frame: float) -> None:
+    def __init__(self, camera: bpy.types.Object, start_frame: float, end_frame: float) -> None:
+        scene = bpy.context.scene
         self._scene_reference = IdReference(scene)
-        self._initial_camera_reference = IdReference(scene.camera) if scene.camera else None
-        self._initial_frame: float = scene.frame_current + scene.frame_subframe
+        self._camera_reference = IdReference(camera)
+        self._initial_frame: float = scene.frame_float
         self.start_frame = start_frame
         self.end_frame = end_frame
         self.apply_settings()
@@ -28,25 +29,25 @@ class TimelineOverride:
             return
         snapshot = scene.phone_motion_tracker
         if not snapshot.is_stored:
-            for name in ("sync_mode", "use_preview_range", "frame_preview_start", "frame_preview_end"):
+            for name in ("camera", "sync_mode", "use_preview_range", "frame_preview_start", "frame_preview_end"):
                 setattr(snapshot, name, getattr(scene, name))
             snapshot.format_version = FORMAT_VERSION
             snapshot.is_stored = True
+        _set_scene_camera(scene, self._camera_reference.resolve(bpy.data.objects))
         scene.sync_mode = "AUDIO_SYNC"
         _set_preview_range(scene, math.floor(self.start_frame), min(math.ceil(self.end_frame), _MAX_FRAME))
 
     def seek_frame(self, frame: float, *, paused: bool) -> None:
         stop_animation()
-        if scene := self._scene_reference.resolve(bpy.data.scenes):
+        scene = self._scene_reference.resolve(bpy.data.scenes)
+        # Evaluating a heavy scene again would delay the start of a take.
+        if scene and frame != scene.frame_float:
             set_frame(scene, frame)
         if not paused:
             start_animation()
 
     def close(self) -> None:
         restore_timeline_settings()
-        scene = self._scene_reference.resolve(bpy.data.scenes)
-        if scene and self._initial_camera_reference:
-            scene.camera = self._initial_camera_reference.resolve(bpy.data.objects) or scene.camera
         self.seek_frame(self._initial_frame, paused=True)
 
 
@@ -61,7 +62,13 @@ def restore_timeline_settings() -> None:
             _set_preview_range(scene, snapshot.frame_preview_start, snapshot.frame_preview_end)
             scene.use_preview_range = snapshot.use_preview_range
             scene.sync_mode = snapshot.sync_mode
-            snapshot.is_stored = False
+            _set_scene_camera(scene, snapshot.camera)
+            scene.property_unset("phone_motion_tracker")
+
+
+def _set_scene_camera(scene: bpy.types.Scene, camera: bpy.types.Object | None) -> None:
+    if camera and camera != scene.camera and camera.name in scene.objects:
+        scene.camera = camera
 
 
 def _set_preview_range(scene: bpy.types.Scene, start_frame: int, end_frame: int) -> None:

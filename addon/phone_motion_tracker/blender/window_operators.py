@@ -28,7 +28,7 @@ def _call_in_window(operator: Callable[..., object], **properties: object) -> No
     """Do nothing in background mode, which has neither playback nor undo."""
     if bpy.app.background:
         return
-    # The context cannot be overridden with a temporary screen, such as the Preferences or a render window.
+    # Playback ends when its window closes, so avoid temporary ones such as the Preferences.
     windows = [window for window in bpy.context.window_manager.windows if not window.screen.is_temporary]
     window = next((window for window in windows if window.scene == bpy.context.scene), windows[0])
     with bpy.context.temp_override(window=window):

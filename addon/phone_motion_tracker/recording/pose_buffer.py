@@ -38,6 +38,8 @@ class PoseBuffer:
         self._received_flags = bytearray(MAX_POSE_COUNT)
         self._values = array("d")
         self.has_reached_limit = False
+        # Taken from the first pose that is stored.
+        self.recenter_count: int | None = None
 
     def add_pose(self, pose: Pose) -> None:
         """Store the pose unless it is a duplicate or lies outside the take."""
@@ -55,6 +57,8 @@ class PoseBuffer:
             self.has_reached_limit = True
             return
 
+        if self.recenter_count is None:
+            self.recenter_count = pose.recenter_count
         x, y, z, w = pose.rotation
         lens_values = (getattr(pose, field) for field in LENS_FIELDS)
         self._values.extend((index, elapsed_seconds, *(pose.position or _ABSENT_POSITION), w, x, y, z))

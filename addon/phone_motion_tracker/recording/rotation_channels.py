@@ -13,13 +13,13 @@ from .quaternions import FloatArray, align_signs, multiply_quaternions, normaliz
 
 def convert_to_channels(rotations: FloatArray, rotation_mode: str) -> FloatArray:
     """Return one row of channel values per rotation, such that interpolating consecutive rows never flips."""
-    rotations = align_signs(rotations)
     if rotation_mode == "QUATERNION":
-        return rotations
+        return align_signs(rotations)
     if rotation_mode == "AXIS_ANGLE":
+        rotations = align_signs(rotations)
         axes = align_signs(normalize_rows(rotations[:, 1:]))
         half_angles = np.arctan2(np.sum(axes * rotations[:, 1:], axis=1), rotations[:, 0])
-        return np.column_stack([2 * np.unwrap(half_angles), axes])
+        return np.column_stack([2 * _unwrap_angles(half_angles), axes])
     return _convert_to_euler(rotations, rotation_mode)
 
 
@@ -38,6 +38,11 @@ def _create_rotations(axes: FloatArray, angles_radians: FloatArray) -> FloatArra
     return np.column_stack([np.cos(angles_radians / 2), axes * np.sin(angles_radians / 2)[:, np.newaxis]])
 
 
+def _unwrap_angles(angles_radians: FloatArray) -> FloatArray:
+    # np.unwrap's fixed cost would double the time that a live pose takes.
+    return angles_radians if len(angles_radians) == 1 else np.unwrap(angles_radians)
+
+
 def _get_axis_indices(euler_order: str) -> list[int]:
     return ["XYZ".index(axis_name) for axis_name in euler_order]
 
@@ -52,12 +57,12 @@ def _convert_to_euler(rotations: FloatArray, euler_order: str) -> FloatArray:
 
     angles = np.empty((len(rotations), 3))
     angles[:, first_axis] = half_sum - half_difference
-    angles[:, middle_axis] = 2 * np.unwrap(np.arctan2(difference_radius, sum_radius)) - np.pi / 2
+    angles[:, middle_axis] = _unwrap_angles(2 * np.arctan2(difference_radius, sum_radius)) - np.pi / 2
     angles[:, last_axis] = parity * (half_sum + half_difference)
     return angles - 2 * np.pi * np.round(angles[0] / (2 * np.pi))
 
 
 def _convert_to_continuous_polar(x: FloatArray, y: FloatArray) -> tuple[FloatArray, FloatArray]:
     """Return (radius, angle). Through the origin the radius changes sign, so that the angle does not jump by pi."""
-    angles = np.unwrap(2 * np.arctan2(y, x)) / 2
+    angles = _unwrap_angles(2 * np.arctan2(y, x)) / 2
     return x * np.cos(angles) + y * np.sin(angles), angles

@@ -28,7 +28,7 @@ class CameraBinding:
         self.anchor = self._initial_anchor = measure_anchor(camera)
         self.phone_position: FloatArray = np.zeros(3)
         self._phone_rotation: FloatArray = np.array([1.0, 0, 0, 0])
-        self._recenter_count = 0
+        self.recenter_count = 0
 
     def attach(self, camera: bpy.types.Object) -> None:
         assign_live_animation(camera, camera.phone_motion_tracker.original.object_animation, TRANSFORM_PATHS)
@@ -59,9 +59,9 @@ class CameraBinding:
                 self.phone_position = np.array(pose.position)
             if self.base_transform is None:
                 self._solve_base_transform(camera)
-            elif pose.recenter_count != self._recenter_count:
+            elif pose.recenter_count != self.recenter_count:
                 self.base_transform = BaseTransform(self._initial_anchor, np.zeros(3), 0, get_units_per_meter(camera))
-            self._recenter_count = pose.recenter_count
+            self.recenter_count = pose.recenter_count
             self.lens.apply_pose(camera, pose)
         self._write_transform(camera)
 

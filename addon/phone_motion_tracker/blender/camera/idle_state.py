@@ -57,7 +57,7 @@ def set_active_take(camera: bpy.types.Object, take: TakeProperties | None) -> No
 
 
 def keep_framing(camera: bpy.types.Object) -> None:
-    """Make the live camera's current transform and lens its idle state. The original remains selectable."""
+    """Make the camera's current transform and lens its idle state. The original remains selectable."""
     settings = camera.phone_motion_tracker
     store_snapshot(camera, settings.kept_framing)
     settings.active_take_id = ""
@@ -67,6 +67,10 @@ def keep_framing(camera: bpy.types.Object) -> None:
 
 def assign_take(camera: bpy.types.Object, take: TakeProperties) -> None:
     original = camera.phone_motion_tracker.original
+    if camera.data.users - camera.data.use_fake_user > 1:
+        # On shared data, the take's lens keys would also animate the other cameras.
+        restore_snapshot(camera, original)
+        camera.data = camera.data.copy()
     camera.rotation_mode = take.rotation_mode
     assign_take_animation(camera, original.object_animation, take.id_data)
     assign_take_animation(camera.data, original.data_animation, take.data_action)

@@ -15,7 +15,6 @@ class LiveControl:
     def __init__(self, camera_override: CameraOverride) -> None:
         self._camera_override = camera_override
         self._streams: dict[str, PoseStream] = {}
-        self._was_paused = False
         self._is_attached = False
         self.stream: PoseStream | None = None
         self.binding: CameraBinding | None = None
@@ -32,6 +31,7 @@ class LiveControl:
             del self._streams[next(iter(self._streams))]
 
     def end_stream(self) -> None:
+        self.end_pause()
         self.stream = None
         self.binding = None
 
@@ -42,9 +42,11 @@ class LiveControl:
             raise ProtocolError("control is paused in Blender", "control_paused")
         return self.stream
 
-    def set_paused(self, paused: bool) -> None:
-        self.is_paused = paused
-        self._was_paused |= paused
+    def end_pause(self) -> None:
+        """Continue from wherever the artist has put the camera."""
+        if self.is_paused and self.binding and (camera := self._camera_override.get_camera()):
+            self.binding.restart_from(measure_anchor(camera))
+        self.is_paused = False
 
     def attach_camera(self, camera: bpy.types.Object) -> CameraBinding:
         """Make the camera live unless it already is."""
@@ -52,11 +54,8 @@ class LiveControl:
         if not camera.phone_motion_tracker.is_overridden or self._camera_override.get_camera() != camera:
             self._camera_override.acquire(camera)
             self._is_attached = False
-        if self.binding is None or not self._is_attached or self._was_paused:
+        if self.binding is None or not self._is_attached:
             self.binding = stream.bind_camera(camera)
-            if self._was_paused:
-                self.binding.restart_from(measure_anchor(camera))
-                self._was_paused = False
             self.binding.attach(camera)
             self._is_attached = True
         return self.binding
@@ -66,6 +65,7 @@ class LiveControl:
         self._is_attached = False
 
     def detach_camera(self) -> None:
+        self.end_pause()
         self.binding = None
         self._camera_override.release()
 

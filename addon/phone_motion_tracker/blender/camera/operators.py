@@ -35,7 +35,7 @@ class PHONE_MOTION_TRACKER_OT_pause_control(LiveCameraOperator):
     bl_label = "Pause Control"
 
     def execute(self, context: Context) -> set[str]:
-        get_scene_controller().session.live.set_paused(True)
+        get_scene_controller().session.live.is_paused = True
         return {"FINISHED"}
 
 
@@ -46,7 +46,7 @@ class PHONE_MOTION_TRACKER_OT_resume_control(bpy.types.Operator):
     bl_label = "Resume Control"
 
     def execute(self, context: Context) -> set[str]:
-        get_scene_controller().session.live.set_paused(False)
+        get_scene_controller().session.live.end_pause()
         return {"FINISHED"}
 
 

@@ -49,7 +49,6 @@ class PHONE_MOTION_TRACKER_UL_takes(bpy.types.UIList):
         row.label(text=summary.name, translate=False)
         details = row.row(align=True)
         details.alignment = "RIGHT"
-        details.active = False
         if summary.smoothing_strength:
             details.label(icon="SMOOTHCURVE")
         if summary.baked:

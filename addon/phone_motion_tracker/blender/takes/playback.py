@@ -21,8 +21,7 @@ class TakePlayback:
         self._is_paused = True
         camera_override.acquire(camera)
         assign_take(camera, take)
-        self.timeline = TimelineOverride(bpy.context.scene, *frame_range)
-        bpy.context.scene.camera = camera
+        self.timeline = TimelineOverride(camera, *frame_range)
 
     def seek_frame(self, frame: float | None, *, paused: bool) -> None:
         """A frame of None selects the take's first."""

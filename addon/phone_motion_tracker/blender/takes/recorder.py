@@ -39,9 +39,9 @@ class TakeRecorder:
         if len(self._incomplete_recordings) > _MAX_INCOMPLETE_RECORDING_COUNT:
             self.discard_recording(next(iter(self._incomplete_recordings)))
 
-        scene = bpy.context.scene
-        end_frame = recording.start_frame + (MAX_TAKE_SECONDS + LIMIT_MARGIN_SECONDS) * get_scene_fps(scene)
-        self.timeline = TimelineOverride(scene, recording.start_frame, end_frame)
+        camera = recording.camera_reference.resolve(bpy.data.objects)
+        max_frame_count = (MAX_TAKE_SECONDS + LIMIT_MARGIN_SECONDS) * get_scene_fps(bpy.context.scene)
+        self.timeline = TimelineOverride(camera, recording.start_frame, recording.start_frame + max_frame_count)
         self.timeline.seek_frame(recording.start_frame, paused=False)
         if recording.command.first_sequence_number is not None:
             self.add_poses(recent_poses)

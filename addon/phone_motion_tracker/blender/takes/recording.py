@@ -35,7 +35,7 @@ class Recording:
 
         self.camera_reference = IdReference(camera)
         self.rotation_mode: str = camera.rotation_mode
-        self.base_transform = binding.base_transform
+        self._base_transform = binding.base_transform
         self.initial_phone_position = binding.phone_position
         self._anchor = binding.anchor
         self._units_per_meter = get_units_per_meter(camera)
@@ -52,8 +52,13 @@ class Recording:
         for channel, value in values.items():
             self.lens_commands[channel][key_index] = value
 
+    def update_base_transform(self, binding: CameraBinding) -> None:
+        """Commands and poses can overtake each other, so a Recenter before or after the take can arrive during it."""
+        if self.poses.recenter_count in (None, binding.recenter_count):
+            self._base_transform = binding.base_transform
+
     def get_base_transform(self, first_position: FloatArray, first_rotation: FloatArray) -> BaseTransform:
         """Solve the base transform from the first pose if no live pose has reached the camera."""
-        return self.base_transform or BaseTransform(
+        return self._base_transform or BaseTransform(
             self._anchor, first_position, get_phone_heading(first_rotation), self._units_per_meter
         )

@@ -48,7 +48,7 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${DEV_SERVER_PORT}`,
     cwd: REPOSITORY_DIRECTORY,
-    env: { BROWSER: 'none', EXPO_NO_TELEMETRY: '1' },
+    env: { BROWSER: 'none' },
     url: `http://localhost:${DEV_SERVER_PORT}/status`,
     reuseExistingServer: true,
     timeout: 180_000,

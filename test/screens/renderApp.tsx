@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import type { PropsWithChildren } from 'react';
+import { Profiler, type PropsWithChildren } from 'react';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 
 import { AppContext } from '@/shell/appContext';
@@ -10,6 +10,7 @@ import { loadStores, type Stores } from '@/stores/loadStores';
 
 import { FakeAddon } from '../fakes/addon/fakeAddon';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { FakeFiles } from '../fakes/fakeFiles';
 
 export const STUDIO_PROFILE: ProfileFields = { name: 'Studio PC', host: '192.168.1.20', port: 9000, transport: 'auto' };
 const PORTRAIT_METRICS: Metrics = {
@@ -19,12 +20,16 @@ const PORTRAIT_METRICS: Metrics = {
 /** Covers a handshake or a command, and the scene update that follows it. */
 const ROUND_TRIP_MS = 200;
 
-interface AppOptions {
+export interface AppOptions {
   route?: string;
+  /** Contents by file name, for the default `services`. */
+  files?: Record<string, string>;
   services?: FakeServices;
   addonOptions?: ConstructorParameters<typeof FakeAddon>[1];
   profiles?: ProfileFields[];
   metrics?: Metrics;
+  /** Called after each React commit. */
+  onRender?: () => void;
 }
 
 let activeStores: Stores | undefined;
@@ -49,13 +54,20 @@ export async function pressButton(name: string | RegExp, role = 'button') {
   await advanceTime();
 }
 
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
 /** Renders the real routes on fake timers, with a started add-on at the address of `STUDIO_PROFILE`. */
 export async function renderApp({
   route = '/',
-  services = createFakeServices(),
+  files,
+  services = createFakeServices({ files: new FakeFiles(files) }),
   addonOptions,
   profiles = [],
   metrics = PORTRAIT_METRICS,
+  onRender = () => {},
 }: AppOptions = {}) {
   jest.useFakeTimers();
   const stores = await loadStores(services);
@@ -65,7 +77,13 @@ export async function renderApp({
   await stores.flushStorage();
 
   function Wrapper({ children }: PropsWithChildren) {
-    return <SafeAreaProvider initialMetrics={metrics}>{children}</SafeAreaProvider>;
+    return (
+      <SafeAreaProvider initialMetrics={metrics}>
+        <Profiler id="app" onRender={onRender}>
+          {children}
+        </Profiler>
+      </SafeAreaProvider>
+    );
   }
   const contextValue = { services, stores, Wrapper };
   const { getPathname } = await renderRouter('src/app', {

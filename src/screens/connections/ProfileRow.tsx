@@ -43,9 +43,7 @@ export const ProfileRow = observer(function ProfileRow({ profile }: { profile: C
   const deleteButton = (
     <Touchable accessibilityLabel="Delete" aria-hidden onPress={deleteProfile} style={styles.deleteButton}>
       <Icon icon={Trash} />
-      <Text variant="caption">
-        Delete
-      </Text>
+      <Text variant="caption">Delete</Text>
     </Touchable>
   );
   return (
@@ -54,7 +52,7 @@ export const ProfileRow = observer(function ProfileRow({ profile }: { profile: C
         <Touchable
           accessibilityLabel={`${profile.name}, ${address}, ${status}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={deleteProfile}
+          onAccessibilityAction={() => void deleteProfile()}
           onPress={() => router.navigate({ pathname: '/preflight', params })}
           style={styles.summary}
         >

@@ -17,8 +17,8 @@ function CreateCameraButton() {
 
   return (
     <Button
-      label="Create Camera"
-      disabledReason={isRequested ? 'Blender is creating the camera.' : null}
+      label="Add Camera"
+      disabledReason={isRequested ? 'Blender is adding the camera.' : null}
       onPress={createCamera}
     />
   );

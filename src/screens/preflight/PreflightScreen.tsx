@@ -1,4 +1,5 @@
-import { router, Stack, useLocalSearchParams, useNavigation, type NativeStackNavigationOptions } from 'expo-router';
+import { router, Stack, useLocalSearchParams, type NativeStackNavigationOptions } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Radar from 'lucide-react-native/icons/radar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -36,9 +37,7 @@ function summarizeChecks(preflight: PreflightStore): string {
 
 const PreflightFooter = observer(function PreflightFooter() {
   const { canContinue } = useStores().preflight;
-  const isAboveTakes = useNavigation()
-    .getState()
-    ?.routes.some(({ name }) => name === 'takes');
+  const isAboveTakes = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'takes'));
   const openNextScreen = (): void => router.dismissTo(isAboveTakes ? '/takes' : '/tracking');
   return (
     <>

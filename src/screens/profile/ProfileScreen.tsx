@@ -106,6 +106,7 @@ export const ProfileScreen = observer(function ProfileScreen() {
       <Controller
         control={control}
         name="transport"
+        rules={{ deps: 'port' }}
         render={({ field }) => <TransportField value={field.value} onChange={field.onChange} />}
       />
       {profile && <Button label="Delete Computer" icon={Trash} variant="destructive" onPress={deleteProfile} />}

@@ -10,7 +10,7 @@ import { colors, radii, spacing } from '@/theme';
 const OPERATION_NAMES: Record<TakeOperation['type'], string> = {
   smoothTake: 'Smoothing',
   bakeTake: 'Baking',
-  setActiveTake: 'Switching takes',
+  setActiveTake: 'Switching',
   deleteTake: 'Deleting',
 };
 
@@ -24,9 +24,9 @@ export const OperationStatus = observer(function OperationStatus({ takeId }: { t
     return (
       <View style={styles.row}>
         <Text variant="subheadline" color="warning" style={styles.message}>
-          {name} timed out.
+          Blender didn’t answer.
         </Text>
-        <Button label="Retry" accessibilityLabel={`Retry ${name.toLowerCase()}`} onPress={operation.onRetry} />
+        <Button label={`Retry ${name}`} onPress={operation.onRetry} />
       </View>
     );
   }

@@ -18,6 +18,9 @@ import { ConnectionBanner } from './ConnectionBanner';
 import { TakeCard } from './TakeCard';
 import { formatDay } from './takeText';
 
+/** A section adds two cells to its takes, so this fills the screen also when each take has its own section. */
+const INITIAL_CELL_COUNT = 15;
+
 function groupByDayAndFile(takes: readonly Take[]) {
   const groups = groupBy(takes, ({ startedAt, fileName }) => `${new Date(startedAt).toDateString()}/${fileName}`);
   return Object.entries(groups).map(([key, data]) => {
@@ -36,6 +39,7 @@ function TakeList({ takes }: { takes: readonly Take[] }) {
       sections={sections}
       extraData={expandedTakeId}
       stickySectionHeadersEnabled={false}
+      initialNumToRender={INITIAL_CELL_COUNT}
       windowSize={7}
       ListHeaderComponent={
         <View style={styles.banners}>

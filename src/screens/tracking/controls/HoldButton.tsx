@@ -11,7 +11,10 @@ import { ToolTile } from './ToolTile';
 /** Larger than any screen: a thumb slides while the operator walks. */
 const MAX_SLIDE_DISTANCE = 2000;
 
-/** A gesture, because a Pressable would be the only responder while it is held, and Record could not be pressed. */
+/**
+ * A held Pressable would be React Native's only responder. An active gesture takes its touch out of that system, so
+ * another finger can press Record.
+ */
 export const HoldButton = observer(function HoldButton({ style }: Pick<ViewProps, 'style'>) {
   const { haptics } = useServices();
   const { poses } = useStores();

@@ -78,7 +78,7 @@ function PlaybackControls() {
 export const LandscapeControls = observer(function LandscapeControls() {
   const { connection } = useStores();
   const { insets, rail } = useTrackingLayout();
-  const paddingBottom = Math.max(insets.bottom, spacing.xs);
+  const paddingBottom = Math.max(insets.bottom, spacing.sm);
   const sideStyle =
     rail.side === 'left'
       ? ({ flexDirection: 'row-reverse', paddingRight: insets.right } as const)
@@ -88,7 +88,7 @@ export const LandscapeControls = observer(function LandscapeControls() {
       <Group style={[styles.stage, { paddingBottom }]}>
         {connection.playback ? <PlaybackControls /> : <LiveControls />}
       </Group>
-      <Group style={[styles.rail, { width: rail.width, paddingVertical: Math.max(insets.bottom, spacing.md) }]}>
+      <Group style={[styles.rail, { width: rail.width, paddingVertical: paddingBottom }]}>
         <CloseButton />
         <SettingsButton />
         <RecordButton />

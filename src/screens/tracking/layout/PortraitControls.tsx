@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores } from '@/shell/appContext';
 import { spacing } from '@/theme';
@@ -17,6 +17,8 @@ import { LinkStatus } from '../status/LinkStatus';
 import { LensReadouts, ReadoutBar, TakeReadouts } from '../status/Readouts';
 import { Timecode } from '../status/Timecode';
 import { Group } from './Group';
+
+const MIN_TALL_SCREEN_HEIGHT = 800;
 
 function ChipRow() {
   return (
@@ -51,6 +53,7 @@ function LiveControls() {
 export const PortraitControls = observer(function PortraitControls() {
   const { connection } = useStores();
   const insets = useSafeAreaInsets();
+  const isTall = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
   const safeAreaStyle = { paddingTop: insets.top + spacing.xs, paddingBottom: Math.max(insets.bottom, spacing.md) };
   return (
     <Group style={[styles.screen, safeAreaStyle]}>
@@ -64,7 +67,7 @@ export const PortraitControls = observer(function PortraitControls() {
         <Banner />
       </Group>
       {connection.playback ? <PlaybackBar /> : <LiveControls />}
-      <Group style={styles.recordRow}>
+      <Group style={[styles.recordRow, isTall && styles.tallRecordRow]}>
         <TakesButton />
         <RecordButton />
         <SettingsButton />
@@ -87,4 +90,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
+  tallRecordRow: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
 });

@@ -10,9 +10,9 @@ export type Size = Pick<Rect, 'width' | 'height'>;
 const WIDESCREEN_ASPECT_RATIO = 16 / 9;
 const MIN_RAIL_WIDTH = 84;
 const PORTRAIT_HEADER_HEIGHT = 96;
-const PORTRAIT_FOOTER_HEIGHT = 240;
+const PORTRAIT_FOOTER_HEIGHT = 264;
 const PORTRAIT_TIMECODE_HEIGHT = 56;
-const PANEL_CONTENT_HEIGHTS = { landscape: 216, portrait: 408 };
+const PANEL_CONTENT_HEIGHTS = { landscape: 224, portrait: 416 };
 const MIN_WIDTH_FOR_INSET_PANEL = 400;
 const INSET_PANEL_WIDTH_FRACTION = 0.9;
 

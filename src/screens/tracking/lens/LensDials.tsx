@@ -91,7 +91,7 @@ export const OpenDial = observer(function OpenDial({ fallback }: { fallback?: Re
   if (!dial || (dial !== 'lens' && getSceneControlDisabledReason(stores))) return fallback;
   const Dial = DIALS[dial];
   return (
-    <Glass radius={28} style={styles.container}>
+    <Glass style={styles.container}>
       <Dial />
     </Glass>
   );

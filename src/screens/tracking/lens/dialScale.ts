@@ -1,4 +1,4 @@
-import { clamp } from 'remeda';
+import { clamp, round } from 'remeda';
 
 // A dial's stops are evenly spaced, and values between two stops are logarithmic. Position i is the stop at index i.
 
@@ -7,6 +7,8 @@ export type DialStops = readonly [number, number, ...number[]];
 
 /** The drag on each side of a stop, in stops, over which the dial stays on it. */
 const DETENT_RADIUS = 0.1;
+/** Blender reports values in single precision, and its 2.79999995 must count as the stop 2.8. */
+const POSITION_DECIMAL_COUNT = 5;
 
 function getSegment(stops: DialStops, index: number) {
   const startIndex = clamp(index, { min: 0, max: stops.length - 2 });
@@ -23,7 +25,8 @@ export function getPosition(stops: DialStops, value: number): number {
     stops,
     stops.findLastIndex((stop) => stop <= value),
   );
-  return clampPosition(stops, startIndex + Math.log(value / startValue) / Math.log(endValue / startValue));
+  const fraction = Math.log(value / startValue) / Math.log(endValue / startValue);
+  return round(clampPosition(stops, startIndex + fraction), POSITION_DECIMAL_COUNT);
 }
 
 export function getValue(stops: DialStops, position: number): number {

@@ -10,9 +10,17 @@ import { useTrackingLayout } from '../layout/trackingLayout';
 
 const MAX_FONT_SCALE = 1.5;
 
-function Label({ children }: PropsWithChildren) {
+export function Label({ children }: PropsWithChildren) {
   return (
     <Text variant="subheadline" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      {children}
+    </Text>
+  );
+}
+
+export function ValueText({ children }: PropsWithChildren) {
+  return (
+    <Text variant="label" color="accent" tabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {children}
     </Text>
   );
@@ -49,9 +57,7 @@ export function Field({ label, valueText, note, children }: FieldProps) {
     <View style={styles.field}>
       <View style={styles.row}>
         <Label>{label}</Label>
-        <Text variant="label" color="accent" tabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {valueText}
-        </Text>
+        {valueText && <ValueText>{valueText}</ValueText>}
       </View>
       {children}
       {note && <Note>{note}</Note>}
@@ -78,7 +84,6 @@ export const SettingSwitch = observer(function SettingSwitch({ name, label, note
         accessibilityHint={note}
         value={settings.values[name]}
         onValueChange={(isOn) => settings.setOptions({ [name]: isOn })}
-        thumbColor={colors.text}
         trackColor={{ false: colors.controlSelected, true: colors.accent }}
         style={styles.switch}
       />

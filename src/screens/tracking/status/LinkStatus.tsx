@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { announceMessage } from '@/components/announceMessage';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useStores } from '@/shell/appContext';
@@ -24,7 +25,7 @@ export const LinkStatus = observer(function LinkStatus() {
   const dotColor = colors[diagnostic && state.color === 'success' ? 'warning' : state.color];
   const summary = diagnostic ? `${state.label}, ${diagnostic}` : state.label;
   const accessibilityLabel = statistics ? `${summary}, ${statistics}` : summary;
-  useEffect(() => void AccessibilityInfo.announceForAccessibility(summary), [summary]);
+  useEffect(() => announceMessage(summary), [summary]);
 
   const content = (
     <Capsule>
@@ -41,7 +42,7 @@ export const LinkStatus = observer(function LinkStatus() {
           )}
         </View>
         {diagnostic && (
-          <OverlayText variant="footnote" numberOfLines={2} style={styles.diagnostic}>
+          <OverlayText variant={statistics ? 'caption' : 'footnote'} numberOfLines={2} style={styles.diagnostic}>
             {diagnostic}
           </OverlayText>
         )}
@@ -53,7 +54,7 @@ export const LinkStatus = observer(function LinkStatus() {
     <Touchable
       accessibilityLabel={accessibilityLabel}
       accessibilityHint="Opens troubleshooting"
-      onPress={() => router.navigate('/help')}
+      onPress={() => router.navigate('/help?topic=troubleshooting')}
       style={styles.target}
     >
       {content}
@@ -71,5 +72,5 @@ const styles = StyleSheet.create({
   lines: { flexShrink: 1 },
   singleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   state: { fontWeight: '600' },
-  diagnostic: { flexShrink: 1 },
+  diagnostic: { flexShrink: 1, fontWeight: '400' },
 });

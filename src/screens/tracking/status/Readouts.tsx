@@ -54,7 +54,14 @@ function Readout({ label, value, isSelected, style, ...touchableProps }: Readout
 
 const DialReadout = observer(function DialReadout({ dial, ...readoutProps }: ReadoutProps & { dial: DialName }) {
   const overlays = useOverlays();
-  return <Readout {...readoutProps} isSelected={overlays.dial === dial} onPress={() => overlays.toggleDial(dial)} />;
+  return (
+    <Readout
+      {...readoutProps}
+      isSelected={overlays.dial === dial}
+      onPress={() => overlays.toggleDial(dial)}
+      style={styles.dialReadout}
+    />
+  );
 });
 
 export function ReadoutBar({ children }: PropsWithChildren) {
@@ -113,8 +120,9 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm - spacing.xxs,
   },
-  cameraReadout: { flexShrink: 1 },
+  // The width is fixed, so that the readouts do not shift while a value changes.
+  dialReadout: { width: 68, flexShrink: 1 },
+  cameraReadout: { flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { fontSize: 10, lineHeight: 12 },
 });

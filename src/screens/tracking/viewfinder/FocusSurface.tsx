@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePinchGesture, useTapGesture } from 'react-native-gesture-handler';
 import { clamp } from 'remeda';
 
+import { announceMessage } from '@/components/announceMessage';
 import { useServices, useStores } from '@/shell/appContext';
 
 import type { Size } from '../layout/trackingLayout';
@@ -33,7 +34,7 @@ export const FocusSurface = observer(function FocusSurface({ width, height }: Si
     const result = await (showsBlender ? lens.focusOnScenePoint(point) : lens.focusOnPhonePoint(point));
     setRequest((latestRequest) => (latestRequest?.point === point ? { point, result } : latestRequest));
     // The store reports a failure in a toast, which is announced.
-    if (result.status !== 'failed') AccessibilityInfo.announceForAccessibility(describeFocusResult(result));
+    if (result.status !== 'failed') announceMessage(describeFocusResult(result));
   }
 
   const tapGesture = useTapGesture({

@@ -1,0 +1,24 @@
+import { expect, type Page } from '@playwright/test';
+
+import { createStoredFiles, createStoredProfile } from '../screens/storedRecords';
+import type { AppDriver } from './appDriver';
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Goes through Preflight to Tracking, with a saved computer. */
+export async function openTracking(app: AppDriver, page: Page, options?: Parameters<AppDriver['open']>[0]) {
+  await app.open({ files: createStoredFiles([createStoredProfile()]), ...options });
+  await pressButton(page, /^Studio PC/);
+  await expect(page.getByText(/Answered on port/)).toBeVisible();
+  await pressButton(page, 'Continue');
+}
+
+export function waitForBlenderPreview(page: Page) {
+  return expect(page.getByRole('img', { name: 'Blender preview' })).toBeVisible();
+}
+
+export function tapPreview(page: Page) {
+  return page.getByRole('img', { name: /preview$/ }).click();
+}

@@ -9,8 +9,6 @@ export interface SceneView extends Pose {
 }
 
 const EYE_HEIGHT_METERS = 1.6;
-const MAX_RENDER_DUTY_CYCLE = 0.3;
-const MAX_FRAME_INTERVAL_MS = 1500;
 
 function createSky(): THREE.Texture {
   const texture = new THREE.DataTexture(new Uint8Array([226, 214, 190, 255, 104, 152, 194, 255]), 1, 2);
@@ -55,34 +53,68 @@ function createScene(): THREE.Scene {
   return scene;
 }
 
-/** Draws a sunlit colonnade. Reuses the last image when it can, because WebGL may run in software. */
+/** Views that look the same have the same key. */
+function getViewKey({ width, height, focalLengthMm, position, rotation }: SceneView): string {
+  return [width, height, focalLengthMm, ...position, ...rotation].map((value) => Math.round(value * 10_000)).join();
+}
+
+/** Draws a sunlit colonnade. */
 export class ColonnadeRenderer {
-  private readonly renderer = new THREE.WebGLRenderer({ antialias: true });
+  private readonly renderer = new THREE.WebGLRenderer({ antialias: true, preserveDrawingBuffer: true });
   private readonly camera = Object.assign(new THREE.PerspectiveCamera(), { filmGauge: 36 });
   private readonly scene = createScene();
-  private lastImage = { viewKey: '', jpegBase64: '', reuseUntilMs: 0 };
+  private lastImage = { viewKey: '', jpegBase64: '' };
+  private isDrawPending = false;
+  private drawnViewKey = '';
 
   constructor() {
     Object.assign(this.renderer.shadowMap, { enabled: true, autoUpdate: false, needsUpdate: true });
   }
 
-  renderJpegBase64(view: SceneView, { canSkipFrame }: { canSkipFrame: boolean }): string {
-    const startMs = performance.now();
-    const { width, height, focalLengthMm, position, rotation } = view;
-    const viewKey = [width, height, focalLengthMm, ...position, ...rotation].map((n) => Math.round(n * 1000)).join();
-    const canReuseImage = viewKey === this.lastImage.viewKey || (canSkipFrame && startMs < this.lastImage.reuseUntilMs);
-    const canvas = this.renderer.domElement;
-    if (canvas.width !== width || canvas.height !== height) this.renderer.setSize(width, height);
-    else if (canReuseImage) return this.lastImage.jpegBase64;
+  /**
+   * With `allowPreviousImage`, returns at once and leaves the new image for a later call. Waiting for software WebGL
+   * blocks the app for 100 ms or more.
+   */
+  renderJpegBase64(view: SceneView, { allowPreviousImage }: { allowPreviousImage: boolean }): string {
+    if (getViewKey(view) === this.lastImage.viewKey) return this.lastImage.jpegBase64;
 
-    this.camera.position.fromArray(position).y += EYE_HEIGHT_METERS;
-    this.camera.quaternion.fromArray(rotation);
-    this.camera.aspect = width / height;
-    this.camera.setFocalLength(focalLengthMm);
+    const canvas = this.renderer.domElement;
+    const isResized = canvas.width !== view.width || canvas.height !== view.height;
+    if (isResized) this.renderer.setSize(view.width, view.height);
+    if (isResized || !allowPreviousImage) {
+      this.drawView(view);
+      this.encodeImage();
+    } else if (!this.isDrawPending) {
+      this.drawView(view);
+      void this.encodeImageWhenDrawn();
+    }
+    return this.lastImage.jpegBase64;
+  }
+
+  private drawView(view: SceneView): void {
+    this.camera.position.fromArray(view.position).y += EYE_HEIGHT_METERS;
+    this.camera.quaternion.fromArray(view.rotation);
+    this.camera.aspect = view.width / view.height;
+    this.camera.setFocalLength(view.focalLengthMm);
     this.renderer.render(this.scene, this.camera);
-    const jpegBase64 = canvas.toDataURL('image/jpeg', 0.85).replace('data:image/jpeg;base64,', '');
-    const intervalMs = Math.min((performance.now() - startMs) / MAX_RENDER_DUTY_CYCLE, MAX_FRAME_INTERVAL_MS);
-    this.lastImage = { viewKey, jpegBase64, reuseUntilMs: startMs + intervalMs };
-    return jpegBase64;
+    this.drawnViewKey = getViewKey(view);
+  }
+
+  private encodeImage(): void {
+    const dataUri = this.renderer.domElement.toDataURL('image/jpeg', 0.85);
+    this.lastImage = { viewKey: this.drawnViewKey, jpegBase64: dataUri.replace('data:image/jpeg;base64,', '') };
+  }
+
+  private async encodeImageWhenDrawn(): Promise<void> {
+    this.isDrawPending = true;
+    const gl = this.renderer.getContext() as WebGL2RenderingContext;
+    const fence = gl.fenceSync(gl.SYNC_GPU_COMMANDS_COMPLETE, 0);
+    gl.flush();
+    while (fence && gl.getSyncParameter(fence, gl.SYNC_STATUS) === gl.UNSIGNALED) {
+      await new Promise(requestAnimationFrame);
+    }
+    gl.deleteSync(fence);
+    this.encodeImage();
+    this.isDrawPending = false;
   }
 }

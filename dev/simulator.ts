@@ -86,7 +86,7 @@ export class Simulator {
 
   private renderScene(view: SceneView): string {
     this.renderer ??= new ColonnadeRenderer();
-    // Without sway, no later request would replace a skipped frame.
-    return this.renderer.renderJpegBase64(view, { canSkipFrame: this.motion.swayEnabled });
+    // Without sway, no later call would collect the new image.
+    return this.renderer.renderJpegBase64(view, { allowPreviousImage: this.motion.swayEnabled });
   }
 }

@@ -75,16 +75,19 @@ class PreviewStream:
             return
         frame = self._select_frame(now_seconds)
         if frame is not None:
-            self._sent_frame_id += 1
-            self._is_frame_requested = False
-            self._next_repeat_seconds = now_seconds + REPEAT_INTERVAL_SECONDS
-            self._send(encode_preview_frame(self._sent_frame_id, frame))
+            self._send_frame(self._send, frame, now_seconds)
         elif now_seconds >= self._next_request_seconds:
             self._is_frame_requested = True
             self._source.request_frame()
 
     def _is_window_full(self) -> bool:
         return self._sent_frame_id - self._acknowledged_frame_id >= MAX_FRAMES_IN_FLIGHT
+
+    def _send_frame(self, send: Callable[[str], None], frame: PreviewFrame, now_seconds: float) -> None:
+        self._sent_frame_id += 1
+        self._is_frame_requested = False
+        self._next_repeat_seconds = now_seconds + REPEAT_INTERVAL_SECONDS
+        send(encode_preview_frame(self._sent_frame_id, frame))
 
     def _select_frame(self, now_seconds: float) -> PreviewFrame | None:
         frame = self._source.pop_frame()

@@ -1,13 +1,18 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { when } from 'mobx';
 
 import type { Stores } from '@/stores/loadStores';
 
+import { SAMPLE_INTERVAL_SECONDS } from '../../test/fakes/fakeTracker';
 import type { HeadlessApp } from '../support/headlessApp';
 import type { Trajectory } from '../support/trajectory';
 import { waitUntil } from '../support/waitUntil';
 import type { ReplayOptions } from './options';
 
 const DEVICE_NAME = 'Trajectory replay';
+/** The add-on maps the first pose that it receives to the camera, so that pose must survive loss and reordering. */
+const FIRST_POSE_REPEAT_COUNT = 15;
 
 const REFUSAL_MESSAGES: Partial<Record<string, string>> = {
   approvalDenied: 'The connection was denied in Blender.',
@@ -55,6 +60,10 @@ export async function replayTrajectory(
     services.tracker.emitSample({ position: trajectory[0].position, rotation: trajectory[0].rotation });
     return recording.blocker === null;
   }, Infinity);
+  for (let count = 0; count < FIRST_POSE_REPEAT_COUNT; count += 1) {
+    await sleep(1000 * SAMPLE_INTERVAL_SECONDS);
+    services.tracker.emitSample();
+  }
 
   console.log(`${options.record ? 'Recording' : 'Playing'} ${trajectory.length} samples.`);
   if (options.record) recording.startRecording();

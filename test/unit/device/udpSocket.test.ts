@@ -11,17 +11,17 @@ jest.mock('react-native-udp', () => {
 
 const native = NativeModules.UdpSockets;
 const DESTINATION = { host: '192.168.1.20', port: 9000 };
+const BOUND_PORT = 50000;
 
 function createSocketFixture() {
   const handlers = { onMessage: jest.fn(), onError: jest.fn() };
   const socket = openUdpSocket(0, handlers);
-  const [socketId, , , , onBound] = native.bind.mock.lastCall;
   return {
     socket,
     handlers,
-    completeBind: (error = null) => onBound(error, { address: '0.0.0.0', port: 50000 }),
+    completeBind: (error = null) => native.bind.mock.lastCall.at(-1)(error, { address: '0.0.0.0', port: BOUND_PORT }),
     receiveText: (text) =>
-      DeviceEventEmitter.emit(`udp-${socketId}-data`, {
+      DeviceEventEmitter.emit(`udp-${native.bind.mock.lastCall[0]}-data`, {
         data: Buffer.from(text).toString('base64'),
         address: DESTINATION.host,
         port: DESTINATION.port,
@@ -96,6 +96,76 @@ test('treats a failed send as a lost datagram', () => {
   onSent('No route to host');
 
   expect(handlers.onError).not.toHaveBeenCalled();
+});
+
+describe('send callbacks', () => {
+  function sendThreeDatagrams() {
+    const fixture = createSocketFixture();
+    fixture.completeBind();
+    for (const text of ['first', 'second', 'third']) fixture.socket.send(text, DESTINATION);
+    const [confirmFirst, confirmSecond, confirmThird] = native.send.mock.calls.map((call) => call.at(-1));
+    native.send.mockClear();
+    return { ...fixture, confirmFirst, confirmSecond, confirmThird };
+  }
+
+  function getRequestedPorts() {
+    return native.bind.mock.calls.map(([, port]) => port);
+  }
+
+  test('keeps the native socket while no callback is skipped', () => {
+    const { confirmFirst, confirmSecond } = sendThreeDatagrams();
+
+    confirmFirst();
+    confirmSecond();
+
+    expect(getRequestedPorts()).toEqual([0]);
+  });
+
+  test('binds the same port once more after a skipped callback', () => {
+    const { confirmSecond, confirmThird } = sendThreeDatagrams();
+
+    confirmSecond();
+    confirmThird();
+
+    expect(getRequestedPorts()).toEqual([0, BOUND_PORT]);
+  });
+
+  test('closes the native socket that skipped a callback', () => {
+    const { confirmSecond } = sendThreeDatagrams();
+    const [socketId] = native.bind.mock.lastCall;
+
+    confirmSecond();
+
+    expect(native.close).toHaveBeenCalledWith(socketId, expect.any(Function));
+  });
+
+  test('resends the datagrams that followed a skipped callback', () => {
+    const { confirmSecond, completeBind } = sendThreeDatagrams();
+    confirmSecond();
+
+    completeBind();
+
+    expect(getSentDatagrams().map(({ text }) => text)).toEqual(['second', 'third']);
+  });
+
+  test('receives again after a skipped callback', () => {
+    const { confirmSecond, completeBind, handlers, receiveText } = sendThreeDatagrams();
+    confirmSecond();
+    completeBind();
+
+    receiveText('pong');
+
+    expect(handlers.onMessage).toHaveBeenCalledWith('pong', DESTINATION);
+  });
+
+  test('ignores a skipped callback after close', () => {
+    const { socket, confirmSecond } = sendThreeDatagrams();
+    socket.close();
+
+    confirmSecond();
+
+    expect(getRequestedPorts()).toEqual([0]);
+  });
 });
 
 test('sends a queued datagram before it closes the native socket', () => {

@@ -171,6 +171,13 @@ class SceneTestCase(unittest.TestCase):
     def save_and_reopen_file(self):
         bpy.ops.wm.open_mainfile(filepath=self.save_file())
 
+    def recover_autosave(self):
+        # Autosave calls no save handlers.
+        handlers = bpy.app.handlers.save_pre[:]
+        self.addCleanup(bpy.app.handlers.save_pre.extend, handlers)
+        bpy.app.handlers.save_pre.clear()
+        self.save_and_reopen_file()
+
     def prepare_render(self):
         """Set up a minimal render of frame 25, and return a dictionary that receives the camera's location by frame."""
         locations_by_frame = {}

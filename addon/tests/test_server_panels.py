@@ -1,24 +1,10 @@
-"""Runs each draw method against a recording layout. No API selects a sidebar tab in Blender 3.4."""
+from unittest.mock import patch
 
-from unittest.mock import Mock, patch
-
-import bpy
 from phone_motion_tracker.blender import server_panels, server_runtime
 
 from .network.socket_clients import create_hello
+from .panel_fixture import draw_panel, get_text
 from .running_addon_fixture import RunningAddonTestCase, operators
-
-
-def draw_panel(panel_class):
-    panel, context = Mock(), Mock()
-    context.region.width, context.preferences.system.ui_scale = 2000, 1
-    with patch.object(bpy, "context", context):
-        panel_class.draw(panel, context)
-    return panel.layout
-
-
-def get_text(layout):
-    return "\n".join(call.kwargs["text"] for call in layout.mock_calls if "text" in call.kwargs)
 
 
 def get_button_labels(layout):

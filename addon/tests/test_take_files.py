@@ -69,12 +69,8 @@ class SaveTest(SceneTestCase):
         expected_settings = self.get_timeline_settings()
         self.start_take()
         self.move_phone((5, 0, 0))
-        # Autosave calls no save handlers.
-        handlers = bpy.app.handlers.save_pre[:]
-        self.addCleanup(bpy.app.handlers.save_pre.extend, handlers)
-        bpy.app.handlers.save_pre.clear()
 
-        self.save_and_reopen_file()
+        self.recover_autosave()
 
         self.assert_location(CAMERA_LOCATION)
         self.assertEqual(self.get_timeline_settings(), expected_settings)

@@ -5,6 +5,7 @@ import bpy
 from ..network.errors import ProtocolError
 from ..network.messages import BakeTake, CreateCamera, DeleteTake, Focus, PlayTake, SelectCamera, StartTake
 from ..network.replies import Job, OkReply
+from .camera.artist_edits import mark_lens_replaced
 from .camera.idle_state import keep_framing, set_focus_object_enabled, store_idle_state
 from .camera.inspection import require_editable_camera
 from .camera.lens_channels import DEPTH_OF_FIELD, FOCUS_DISTANCE
@@ -17,7 +18,7 @@ from .takes.baking import TakeBaker
 from .takes.editing import run_delete_command
 from .takes.library import find_take, get_frame_range, get_take, get_take_camera, summarize_take
 from .takes.recording import Recording
-from .window_operators import push_undo_step
+from .undo_steps import push_undo_step
 
 
 def start_take(session: SceneSession, command: StartTake) -> OkReply:
@@ -31,6 +32,7 @@ def start_take(session: SceneSession, command: StartTake) -> OkReply:
 
     session.close_playback()
     camera = require_editable_camera(session.get_camera())
+    session.live.invalidate_attachment()
     recording = Recording(command, camera, session.attach_camera(camera))
     session.recorder.start_take(recording, stream.recent_poses)
     return OkReply(remaining_range_seconds=recording.remaining_range_seconds)
@@ -59,6 +61,7 @@ def _apply_focus(session: SceneSession, camera: bpy.types.Object, distance_meter
         session.attach_camera(camera).lens.set_values(camera, values)
     else:
         store_idle_state(camera)
+        mark_lens_replaced(camera, values)
         set_focus_object_enabled(camera, enabled=False)
         write_lens_values(camera, values)
         keep_framing(camera)

@@ -2,7 +2,7 @@
 
 import bpy
 
-from . import scene_handlers, stored_properties
+from . import scene_handlers, stored_properties, undo_steps
 from .camera import operators as camera_operators
 from .camera import panel as camera_panel
 from .scene_controller import get_scene_controller
@@ -12,6 +12,7 @@ from .takes import panel as takes_panel
 
 _register_classes, _unregister_classes = bpy.utils.register_classes_factory(
     (
+        *undo_steps.CLASSES,
         *camera_operators.CLASSES,
         *take_operators.CLASSES,
         camera_panel.PHONE_MOTION_TRACKER_PT_camera,

@@ -14,6 +14,7 @@ from ..network.device_store import DeviceStore
 from ..network.interval_timer import IntervalTimer
 from ..network.preview_stream import PreviewStream
 from ..network.server import ListenError, Server
+from .compatibility import ignore_sigpipe
 from .preview_renderer import PreviewRenderer
 from .scene_controller import get_scene_controller
 from .sidebar import redraw_sidebars
@@ -45,6 +46,7 @@ def start_server(bind_host: str, port: int) -> None:
     """Replace any running server. After a failure, get_start_error() describes it."""
     global _server, _start_error
     stop_server()
+    ignore_sigpipe()
     controller = get_scene_controller()
     preview = PreviewStream(PreviewRenderer(controller.get_camera))
     try:

@@ -4,11 +4,10 @@ import math
 
 import bpy
 
+from ..network.parser import MAX_BLENDER_FRAME
 from .id_reference import IdReference
 from .stored_properties import FORMAT_VERSION
 from .window_operators import start_animation, stop_animation
-
-_MAX_FRAME = 1_048_574
 
 
 class TimelineOverride:
@@ -35,7 +34,7 @@ class TimelineOverride:
             snapshot.is_stored = True
         _set_scene_camera(scene, self._camera_reference.resolve(bpy.data.objects))
         scene.sync_mode = "AUDIO_SYNC"
-        _set_preview_range(scene, math.floor(self.start_frame), min(math.ceil(self.end_frame), _MAX_FRAME))
+        _set_preview_range(scene, math.floor(self.start_frame), min(math.ceil(self.end_frame), MAX_BLENDER_FRAME))
 
     def seek_frame(self, frame: float, *, paused: bool) -> None:
         stop_animation()

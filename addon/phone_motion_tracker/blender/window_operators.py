@@ -1,13 +1,8 @@
-"""Calls to Blender operators that need a window, which the context of a timer lacks."""
+"""Calls to Blender operators that need a window, which the context of a timer or handler can lack."""
 
 from collections.abc import Callable
 
 import bpy
-
-
-def push_undo_step(message: str) -> None:
-    """Without its own step, a change is reverted when the artist undoes their next edit."""
-    _call_in_window(bpy.ops.ed.undo_push, message=message)
 
 
 def is_animation_playing() -> bool:
@@ -16,15 +11,15 @@ def is_animation_playing() -> bool:
 
 def start_animation() -> None:
     if not is_animation_playing():
-        _call_in_window(bpy.ops.screen.animation_play, sync=True)
+        call_in_window(bpy.ops.screen.animation_play, sync=True)
 
 
 def stop_animation() -> None:
     if is_animation_playing():
-        _call_in_window(bpy.ops.screen.animation_cancel, restore_frame=False)
+        call_in_window(bpy.ops.screen.animation_cancel, restore_frame=False)
 
 
-def _call_in_window(operator: Callable[..., object], **properties: object) -> None:
+def call_in_window(operator: Callable[..., object], *arguments: object, **properties: object) -> None:
     """Do nothing in background mode, which has neither playback nor undo."""
     if bpy.app.background:
         return
@@ -32,4 +27,4 @@ def _call_in_window(operator: Callable[..., object], **properties: object) -> No
     windows = [window for window in bpy.context.window_manager.windows if not window.screen.is_temporary]
     window = next((window for window in windows if window.scene == bpy.context.scene), windows[0])
     with bpy.context.temp_override(window=window):
-        operator(**properties)
+        operator(*arguments, **properties)

@@ -1,5 +1,6 @@
 """A non-blocking UDP socket that is read by polling."""
 
+import errno
 import socket
 from collections.abc import Callable
 from contextlib import suppress
@@ -32,9 +33,11 @@ class UdpServer:
                 data, (host, port) = self._socket.recvfrom(MAX_DATAGRAM_BYTES)
             except BlockingIOError:
                 return True
-            except ConnectionResetError:
-                # Windows reports here that an earlier datagram went to a closed port.
-                continue
+            except OSError as error:
+                # Windows reports here that an earlier datagram went to a closed port, or that its TTL expired.
+                if error.errno in (errno.ECONNRESET, errno.ENETRESET):
+                    continue
+                raise
             on_message(UdpEndpoint(self, host, port), data)
         return False
 

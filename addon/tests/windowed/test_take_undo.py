@@ -28,6 +28,24 @@ class UndoTest(WindowedSceneTestCase):
 
         self.assertEqual(self.get_take_names(), ["Take 1"])
 
+    def test_keeps_a_take_when_the_artist_adjusts_the_last_operation(self):
+        self.call_operator(bpy.ops.object.empty_add, "EXEC_DEFAULT", True)
+        self.record_take(name="Take 1")
+
+        self.call_operator(bpy.ops.ed.undo_redo)
+
+        self.assertEqual(self.get_take_names(), ["Take 1"])
+
+    def test_leaves_a_duplicate_of_the_live_camera_where_it_was_made(self):
+        self.move_phone((1, 0, 0))
+        self.scene.collection.objects.link(self.camera.copy())
+        self.make_edit()
+        self.make_edit()
+
+        self.undo_step()
+
+        self.assert_location((2, 2, 3), camera=bpy.data.objects["Camera.001"])
+
     def test_undoes_one_take_in_one_step(self):
         self.record_take(name="Take 1")
         self.record_take(name="Take 2")
@@ -52,6 +70,15 @@ class UndoTest(WindowedSceneTestCase):
         self.undo_step()
 
         self.assertEqual(get_take(take_id).smoothing_strength, 0)
+
+    def test_undoes_a_rename_from_the_panel_in_one_step(self):
+        take_id = self.record_take(name="Take 1")
+        rename_take = bpy.ops.phone_motion_tracker.rename_take
+        self.call_operator(rename_take, "EXEC_DEFAULT", True, take_id=take_id, take_name="Wide")
+
+        self.undo_step()
+
+        self.assertEqual(self.get_take_names(), ["Take 1"])
 
     def test_keeps_the_take_assigned_when_undo_returns_to_a_live_state(self):
         self.record_take()

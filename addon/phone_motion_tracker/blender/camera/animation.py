@@ -4,7 +4,7 @@ from collections.abc import Set
 
 import bpy
 
-from ..compatibility import assign_action, copy_action, get_fcurves, get_slot_handle
+from ..compatibility import FIRST_SLOT_HANDLE, assign_action, copy_action, get_fcurves, get_slot_handle
 from ..keyframes import compute_key_checksum, remove_fcurves
 from ..stored_properties import AnimationSnapshot
 
@@ -27,7 +27,9 @@ def protect_action(action: bpy.types.Action | None) -> None:
         action.use_fake_user = True
 
 
-def replace_action(data_block: bpy.types.ID, action: bpy.types.Action | None, slot_handle: int | None = None) -> None:
+def replace_action(
+    data_block: bpy.types.ID, action: bpy.types.Action | None, slot_handle: int = FIRST_SLOT_HANDLE
+) -> None:
     if action is None and data_block.animation_data is None:
         return
     animation_data = data_block.animation_data or data_block.animation_data_create()
@@ -77,6 +79,14 @@ def assign_live_animation(data_block: bpy.types.ID, original: AnimationSnapshot,
         replace_action(data_block, live_copy)
     if not _get_nla_paths(data_block, original).isdisjoint(controlled_paths):
         data_block.animation_data.use_nla = False
+
+
+def is_nla_suspended(camera: bpy.types.Object) -> bool:
+    original = camera.phone_motion_tracker.original
+    return any(
+        snapshot.use_nla and data_block.animation_data and not data_block.animation_data.use_nla
+        for data_block, snapshot in ((camera, original.object_animation), (camera.data, original.data_animation))
+    )
 
 
 def assign_take_animation(

@@ -14,7 +14,8 @@ from ...recording.rotation_channels import convert_to_channels
 from ..id_reference import IdReference
 from ..keyframes import TRANSFORM_PATHS, get_rotation_path
 from ..scene_settings import get_meters_per_unit
-from .animation import assign_live_animation
+from .animation import assign_live_animation, remove_unused_live_copies
+from .artist_edits import store_artist_edits
 from .inspection import measure_anchor
 from .lens_control import LensControl
 
@@ -31,8 +32,10 @@ class CameraBinding:
         self.recenter_count = 0
 
     def attach(self, camera: bpy.types.Object) -> None:
+        store_artist_edits(camera)
         assign_live_animation(camera, camera.phone_motion_tracker.original.object_animation, TRANSFORM_PATHS)
         self.lens.attach(camera)
+        remove_unused_live_copies()
         self._write_transform(camera)
 
     def hold_position(self) -> None:

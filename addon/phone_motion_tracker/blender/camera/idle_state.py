@@ -5,6 +5,8 @@ import bpy
 from ..stored_properties import FORMAT_VERSION, TakeProperties
 from ..takes.library import find_take, list_takes
 from .animation import assign_take_animation, get_action
+from .artist_edits import mark_lens_replaced, store_artist_edits
+from .lens_channels import LENS_CHANNELS
 from .snapshot import restore_snapshot, store_snapshot
 
 
@@ -33,10 +35,12 @@ def store_idle_state(camera: bpy.types.Object) -> None:
     settings.property_unset("kept_framing")
     if take is None or not settings.original.is_stored:
         store_snapshot(camera, settings.original)
+        settings.replaced_lens_properties = set()
 
 
 def restore_idle_state(camera: bpy.types.Object) -> None:
     settings = camera.phone_motion_tracker
+    store_artist_edits(camera)
     settings.is_overridden = False
     take = find_take(settings.active_take_id)
     if take and take.camera == camera:
@@ -66,6 +70,7 @@ def keep_framing(camera: bpy.types.Object) -> None:
 
 
 def assign_take(camera: bpy.types.Object, take: TakeProperties) -> None:
+    mark_lens_replaced(camera, LENS_CHANNELS)
     original = camera.phone_motion_tracker.original
     if camera.data.users - camera.data.use_fake_user > 1:
         # On shared data, the take's lens keys would also animate the other cameras.

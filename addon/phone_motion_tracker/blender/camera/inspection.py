@@ -44,7 +44,21 @@ def require_editable_camera(camera: bpy.types.Object | None) -> bpy.types.Object
 def get_camera_issue(camera: bpy.types.Object) -> Literal["hidden", "not_editable"] | None:
     if not is_camera_editable(camera):
         return "not_editable"
-    return None if camera.visible_get() else "hidden"
+    return "hidden" if _is_hidden(camera) else None
+
+
+def _is_hidden(camera: bpy.types.Object) -> bool:
+    """In a panel, visible_get is also False when only that 3D view omits the camera, as in Local View."""
+    if camera.visible_get():
+        return False
+    is_in_visible_collection = _is_in_visible_collection(camera, bpy.context.view_layer.layer_collection)
+    return not is_in_visible_collection or camera.hide_viewport or camera.hide_get()
+
+
+def _is_in_visible_collection(camera: bpy.types.Object, layer_collection: bpy.types.LayerCollection) -> bool:
+    if layer_collection.is_visible and camera.name in layer_collection.collection.objects:
+        return True
+    return any(_is_in_visible_collection(camera, child) for child in layer_collection.children)
 
 
 def find_overriding_constraint_name(camera: bpy.types.Object) -> str | None:

@@ -1,5 +1,6 @@
 """The camera data properties that the phone controls."""
 
+from array import array
 from dataclasses import dataclass
 
 import bpy
@@ -12,6 +13,10 @@ class LensChannel:
     data_path: str
     interpolation: str = "LINEAR"
 
+    @property
+    def property_name(self) -> str:
+        return self.data_path.removeprefix("dof.")
+
     def convert_to_scene_units(self, value: float, meters_per_unit: float) -> float:
         return value / meters_per_unit if self is FOCUS_DISTANCE else value
 
@@ -19,9 +24,10 @@ class LensChannel:
         return _get_focus_distance(camera) if self is FOCUS_DISTANCE else camera.data.path_resolve(self.data_path)
 
     def write_value(self, camera: bpy.types.Object, value: float) -> None:
-        owner_path, _, name = self.data_path.rpartition(".")
-        owner = camera.data.path_resolve(owner_path) if owner_path else camera.data
-        setattr(owner, name, bool(value) if self is DEPTH_OF_FIELD else value)
+        """Skip an unchanged value, because any write restarts the viewport's render sampling."""
+        owner = camera.data if self is FOCAL_LENGTH else camera.data.dof
+        if array("f", [value]) != array("f", [getattr(owner, self.property_name)]):
+            setattr(owner, self.property_name, bool(value) if self is DEPTH_OF_FIELD else value)
 
 
 FOCAL_LENGTH = LensChannel("focal_length_mm", "lens")

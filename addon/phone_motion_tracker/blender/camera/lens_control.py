@@ -7,6 +7,7 @@ import bpy
 from ...network.messages import Pose
 from ..scene_settings import get_meters_per_unit
 from .animation import assign_live_animation, get_animated_paths
+from .artist_edits import mark_lens_replaced
 from .idle_state import set_focus_object_enabled
 from .lens_channels import FOCUS_DISTANCE, LENS_CHANNELS, LensChannel
 
@@ -20,6 +21,7 @@ class LensControl:
 
     def attach(self, camera: bpy.types.Object) -> None:
         """Suspend whatever overrides the controlled channels, and write their values."""
+        mark_lens_replaced(camera, self.controlled_values)
         controlled_paths = {channel.data_path for channel in self.controlled_values}
         assign_live_animation(camera.data, camera.phone_motion_tracker.original.data_animation, controlled_paths)
         set_focus_object_enabled(camera, enabled=FOCUS_DISTANCE not in self.controlled_values)
@@ -44,7 +46,8 @@ class LensControl:
         if has_new_channel:
             self.attach(camera)
         else:
-            write_lens_values(camera, values)
+            # A take records the phone's values, so they also replace an edit that the artist has made meanwhile.
+            write_lens_values(camera, self.controlled_values)
 
     def get_ignored_values(self, camera: bpy.types.Object) -> Mapping[LensChannel, float | None]:
         """Return the values that poses repeat but the camera does not show. None stands for the first to arrive."""

@@ -5,7 +5,7 @@ import bpy
 from ...network.errors import ProtocolError
 from .binding import CameraBinding
 from .inspection import measure_anchor
-from .override import CameraOverride
+from .override import CameraOverride, store_camera_name
 from .pose_stream import PoseStream
 
 _MAX_STREAM_COUNT = 8
@@ -54,6 +54,7 @@ class LiveControl:
         if not camera.phone_motion_tracker.is_overridden or self._camera_override.get_camera() != camera:
             self._camera_override.acquire(camera)
             self._is_attached = False
+        store_camera_name(camera)
         if self.binding is None or not self._is_attached:
             self.binding = stream.bind_camera(camera)
             self.binding.attach(camera)
@@ -61,7 +62,7 @@ class LiveControl:
         return self.binding
 
     def invalidate_attachment(self) -> None:
-        """Undo can restore an earlier action or lens value on the live camera."""
+        """Undo, or a key that the artist inserts, can give the live camera an action that overrides the phone."""
         self._is_attached = False
 
     def detach_camera(self) -> None:

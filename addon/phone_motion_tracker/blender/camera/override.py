@@ -25,6 +25,7 @@ class CameraOverride:
         bpy.context.view_layer.update()
         store_idle_state(camera)
         camera.phone_motion_tracker.is_overridden = True
+        store_camera_name(camera)
         self._camera_reference = IdReference(camera)
 
     def release(self) -> None:
@@ -52,9 +53,20 @@ class CameraOverride:
 
     def restore_stale_overrides(self) -> None:
         """Release the other cameras that were overridden when an undo step or an autosave was written."""
-        for camera in _list_overridden_cameras():
-            if camera != self.get_camera():
+        cameras_by_name = {camera.name: camera for camera in _list_overridden_cameras()}
+        for camera in cameras_by_name.values():
+            settings = camera.phone_motion_tracker
+            is_duplicate = cameras_by_name.get(settings.overridden_camera_name, camera) != camera
+            if is_duplicate:
+                settings.is_overridden = False
+            elif camera != self.get_camera():
                 restore_idle_state(camera)
+
+
+def store_camera_name(camera: bpy.types.Object) -> None:
+    settings = camera.phone_motion_tracker
+    if settings.overridden_camera_name != camera.name:
+        settings.overridden_camera_name = camera.name
 
 
 def _clear_inherited_flags() -> None:

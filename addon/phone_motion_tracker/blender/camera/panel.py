@@ -7,6 +7,7 @@ from ..scene_controller import get_scene_controller
 from ..scene_session import SceneSession
 from ..sidebar import MAIN_PANEL_ID, SidebarPanelMixin, draw_paragraph
 from ..takes.panel import format_duration
+from .animation import is_nla_suspended
 from .inspection import find_overriding_constraint_name, get_camera_issue
 
 _ISSUE_TEXTS = {
@@ -35,6 +36,8 @@ class PHONE_MOTION_TRACKER_PT_camera(SidebarPanelMixin, bpy.types.Panel):
         if constraint_name := find_overriding_constraint_name(camera):
             text = f"“{constraint_name}” overrides the phone. Disable it to move the camera freely."
             draw_paragraph(layout.box(), text, "ERROR")
+        if session.is_live() and is_nla_suspended(camera):
+            draw_paragraph(layout, "This camera's NLA tracks are off while the phone moves it.", "INFO")
 
         scale_row = layout.row()
         scale_row.enabled = session.recorder.get_running_recording() is None

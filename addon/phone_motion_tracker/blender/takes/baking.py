@@ -53,9 +53,9 @@ class TakeBaker:
         camera = take.baked_camera = take.baked_camera or _create_camera(name, take.camera)
         if camera.name not in bpy.context.scene.objects:
             bpy.context.scene.collection.objects.link(camera)
-        action = take.baked_action = take.baked_action or create_action(name, "OBJECT")
+        action = take.baked_action = take.baked_action or create_action(name, "OBJECT", camera.name)
         data_action = take.baked_data_action = take.baked_data_action or create_action(
-            format_id_name(take.take_name, " Baked Lens"), "CAMERA"
+            format_id_name(take.take_name, " Baked Lens"), "CAMERA", camera.data.name
         )
 
         locations, rotations = self._transforms[:, :3], self._transforms[:, 3:]

@@ -3,7 +3,7 @@
 from ...network.messages import DeleteTake, RenameTake, SetActiveTake, SmoothTake
 from ...network.replies import OkReply
 from ..camera.idle_state import is_active_take, set_active_take
-from ..window_operators import push_undo_step
+from ..undo_steps import push_undo_step
 from .library import get_take, get_take_camera, list_takes, remove_take, rename_take, summarize_take
 from .smoothing import smooth_take
 

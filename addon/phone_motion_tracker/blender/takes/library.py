@@ -14,16 +14,19 @@ _MAX_ID_NAME_BYTES = 59
 
 def list_takes() -> list[TakeProperties]:
     """Return the takes in recording order. Those in a newer format are left alone, as ordinary actions."""
-    takes_by_id: dict[str, TakeProperties] = {}
-    for action in bpy.data.actions:
-        if action.library or not action.is_property_set("phone_motion_tracker"):
-            continue
-        take = action.phone_motion_tracker
-        # Duplicating an action copies take_id, but the copy gets another name.
-        is_preferred = take.take_id not in takes_by_id or take.action_name == action.name
-        if take.format_version == FORMAT_VERSION and is_preferred:
-            takes_by_id[take.take_id] = take
+    # A duplicate of the action has the same take_id, but another name and no fake user. The last candidate wins.
+    candidates = sorted(
+        _list_take_properties(), key=lambda take: (take.action_name == take.id_data.name, take.id_data.use_fake_user)
+    )
+    takes_by_id = {take.take_id: take for take in candidates}
     return sorted(takes_by_id.values(), key=lambda take: take.take_number)
+
+
+def _list_take_properties() -> list[TakeProperties]:
+    """Include duplicates, in descending name order, so that "Take" follows "Take.001"."""
+    actions = (action for action in bpy.data.actions if not action.library)
+    groups = [action.phone_motion_tracker for action in actions if action.is_property_set("phone_motion_tracker")]
+    return [group for group in reversed(groups) if group.format_version == FORMAT_VERSION]
 
 
 def find_take(take_id: str | None) -> TakeProperties | None:
@@ -88,7 +91,9 @@ def rename_take(take: TakeProperties, name: str) -> None:
 def remove_take(take: TakeProperties) -> None:
     """The baked camera remains, and so does an action that the artist uses elsewhere, as in an NLA strip."""
     actions = [action for action in (take.id_data, take.data_action, take.unsmoothed_action) if action]
-    take.id_data.property_unset("phone_motion_tracker")
+    # A duplicate of the action would otherwise become the take.
+    for action in [other.id_data for other in _list_take_properties() if other.take_id == take.take_id]:
+        action.property_unset("phone_motion_tracker")
     for action in actions:
         action.use_fake_user = False
         if action.users == 0:

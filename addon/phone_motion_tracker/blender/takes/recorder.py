@@ -11,7 +11,7 @@ from ...recording.pose_buffer import LIMIT_MARGIN_SECONDS, MAX_TAKE_SECONDS
 from ..scene_settings import get_scene_fps
 from ..stored_properties import TakeProperties
 from ..timeline import TimelineOverride
-from ..window_operators import push_undo_step
+from ..undo_steps import push_undo_step
 from .library import get_take, summarize_take
 from .recording import Recording
 from .writer import write_take

@@ -16,6 +16,8 @@ from .library import find_take, list_takes, rename_take
 from .recording import Recording
 from .smoothing import discard_smoothing, get_source_action, smooth_take
 
+_TEMPORARY_ACTION_NAME = "Untitled Take"
+
 
 def write_take(recording: Recording) -> TakeProperties | None:
     """Create the take, or complete it if it was written before. Return None if it has no poses."""
@@ -42,13 +44,18 @@ def write_take(recording: Recording) -> TakeProperties | None:
 
 def _create_take(recording: Recording) -> TakeProperties:
     camera = recording.camera_reference.resolve(bpy.data.objects)
-    original = None
     if camera:
         # Undo during the take can have removed the stored original.
         store_idle_state(camera)
         original = camera.phone_motion_tracker.original
-    take = _create_take_action("OBJECT", original.object_animation if original else None).phone_motion_tracker
-    take.data_action = _create_take_action("CAMERA", original.data_animation if original else None)
+        action = _create_take_action("OBJECT", camera.name, original.object_animation)
+        data_action = _create_take_action("CAMERA", camera.data.name, original.data_animation)
+    else:
+        action = create_action(_TEMPORARY_ACTION_NAME, "OBJECT", recording.camera_reference.name)
+        data_action = create_action(_TEMPORARY_ACTION_NAME, "CAMERA", recording.camera_reference.name)
+    action.use_fake_user = data_action.use_fake_user = True
+    take = action.phone_motion_tracker
+    take.data_action = data_action
     take.take_number = max((other.take_number for other in list_takes()), default=0) + 1
     take.format_version = FORMAT_VERSION
     take.take_id = recording.take_id
@@ -61,14 +68,11 @@ def _create_take(recording: Recording) -> TakeProperties:
     return take
 
 
-def _create_take_action(id_type: str, original: AnimationSnapshot | None) -> bpy.types.Action:
+def _create_take_action(id_type: str, slot_name: str, original: AnimationSnapshot) -> bpy.types.Action:
     """Start from the artist's action if it has channels that the take has to carry."""
-    if original and get_action_paths(original.action, original.slot_handle) - TRANSFORM_PATHS:
-        action = copy_original_action(original, "Untitled Take")
-    else:
-        action = create_action("Untitled Take", id_type)
-    action.use_fake_user = True
-    return action
+    if get_action_paths(original.action, original.slot_handle) - TRANSFORM_PATHS:
+        return copy_original_action(original, _TEMPORARY_ACTION_NAME)
+    return create_action(_TEMPORARY_ACTION_NAME, id_type, slot_name)
 
 
 def _write_keys(take: TakeProperties, recording: Recording, poses: PoseSeries) -> None:

@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsLandscape } from './useIsLandscape';
 
 interface EmptyStateProps extends PropsWithChildren {
   icon?: LucideIcon;
@@ -13,34 +14,33 @@ interface EmptyStateProps extends PropsWithChildren {
   message: string;
 }
 
-/** A centred explanation under `icon`, or under an illustration passed as `children`. */
+/** An explanation with `icon`, or with an illustration passed as `children`. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const isLandscape = useIsLandscape();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, icon && styles.iconContainer, isLandscape && styles.landscape]}>
       {icon && (
         <View style={styles.iconCircle}>
-          <Icon icon={icon} size={36} />
+          <Icon icon={icon} size={36} color="accent" />
         </View>
       )}
       {children}
-      <Text role="heading" variant="title" centered style={styles.text}>
-        {title}
-      </Text>
-      <Text variant="subheadline" color="textSecondary" centered style={styles.text}>
-        {message}
-      </Text>
+      <View style={styles.text}>
+        <Text role="heading" variant="title" centered={!isLandscape}>
+          {title}
+        </Text>
+        <Text variant="subheadline" color="textSecondary" centered={!isLandscape}>
+          {message}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
-  iconCircle: {
-    marginTop: spacing.xxl,
-    marginBottom: spacing.lg,
-    padding: spacing.xl,
-    borderRadius: radii.capsule,
-    backgroundColor: colors.border,
-  },
-  text: { maxWidth: 330 },
+  container: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
+  iconContainer: { gap: spacing.xl, paddingTop: 2 * spacing.xxl },
+  landscape: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
+  iconCircle: { padding: spacing.xl, borderRadius: radii.capsule, backgroundColor: colors.border },
+  text: { flexShrink: 1, maxWidth: 330, gap: spacing.xs },
 });

@@ -16,12 +16,13 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function IconButton({ icon, color, filled, glass, style, ...touchableProps }: IconButtonProps) {
-  return (
+  const button = (
     <Touchable {...touchableProps} style={[styles.button, style]}>
-      {glass && <Glass style={StyleSheet.absoluteFill} />}
       <Icon icon={icon} size={22} color={color} filled={filled} />
     </Touchable>
   );
+  // Outside the button, whose opacity changes: iOS draws no material under a translucent view.
+  return glass ? <Glass>{button}</Glass> : button;
 }
 
 const styles = StyleSheet.create({

@@ -1,18 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { colors, spacing } from '@/theme';
+import { colors } from '@/theme';
 
 const CUBE_PATH = 'M0 -24 21 -12V12L0 24 -21 12V-12ZM-21 -12 0 0 21 -12M0 0V24';
 const MIN_TALL_FRAME_HEIGHT = 800;
 
 /** A phone that shows the same cube as the computer that it points at. */
 export function PairingIllustration() {
-  const isTall = useSafeAreaFrame().height >= MIN_TALL_FRAME_HEIGHT;
+  const scale = useSafeAreaFrame().height >= MIN_TALL_FRAME_HEIGHT ? 1 : 0.6;
   return (
-    <View aria-hidden style={styles.container}>
-      <Svg width="100%" height={isTall ? 132 : 96} viewBox="0 0 320 132">
+    <View aria-hidden>
+      <Svg width={320 * scale} height={112 * scale} viewBox="0 12 320 112">
         <G fill="none" stroke={colors.text} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
           <Path d="M110 52 168 24M114 86 168 98" stroke={colors.textSecondary} strokeDasharray="0.1 7" />
           <Rect x={178} y={16} width={134} height={86} rx={10} />
@@ -28,7 +28,3 @@ export function PairingIllustration() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch', marginBottom: spacing.sm },
-});

@@ -1,11 +1,13 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
+
+import { useIsLandscape } from './useIsLandscape';
 
 /** Returns the margin that keeps content inside the safe area and at a readable width. */
-function useHorizontalMargin(): number {
+export function useHorizontalMargin(): number {
   const { width } = useSafeAreaFrame();
   const { left, right } = useSafeAreaInsets();
   return Math.max(Math.max(left, right) + spacing.lg, (width - sizes.maxContentWidth) / 2);
@@ -24,15 +26,16 @@ export function useScreenScrollProps() {
   } satisfies ScrollViewProps;
 }
 
-function Footer({ children }: PropsWithChildren) {
-  const { width, height } = useSafeAreaFrame();
+function Footer({ hasDivider, children }: PropsWithChildren<{ hasDivider: boolean }>) {
+  const isLandscape = useIsLandscape();
   const { bottom } = useSafeAreaInsets();
   const paddingHorizontal = useHorizontalMargin();
   return (
     <View
       style={[
         styles.footer,
-        width > height && styles.landscapeFooter,
+        hasDivider && styles.divider,
+        isLandscape && styles.landscapeFooter,
         { paddingHorizontal, paddingBottom: Math.max(bottom, spacing.md) },
       ]}
     >
@@ -42,24 +45,36 @@ function Footer({ children }: PropsWithChildren) {
 }
 
 interface ScreenProps extends PropsWithChildren {
-  /** Buttons that stay under the thumb while the content scrolls. */
+  /** Buttons that stay under the thumb while the content scrolls, the main one first. */
   footer?: ReactNode;
 }
 
 export function Screen({ footer, children }: ScreenProps) {
   const scrollProps = useScreenScrollProps();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
     <>
-      <ScrollView {...scrollProps}>
+      <ScrollView
+        {...scrollProps}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
         <View style={styles.content}>{children}</View>
       </ScrollView>
-      {footer && <Footer>{footer}</Footer>}
+      {footer && <Footer hasDivider={contentHeight > viewportHeight}>{footer}</Footer>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm },
-  landscapeFooter: { flexDirection: 'row' },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: 'transparent',
+  },
+  divider: { borderTopColor: colors.border },
+  landscapeFooter: { flexDirection: 'row-reverse' },
 });

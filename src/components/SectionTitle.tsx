@@ -6,7 +6,14 @@ import { Text } from './Text';
 
 export function SectionTitle({ title }: { title: string }) {
   return (
-    <Text role="heading" variant="overline" color="textSecondary" numberOfLines={2} style={styles.title}>
+    <Text
+      role="heading"
+      variant="overline"
+      color="textSecondary"
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      style={styles.title}
+    >
       {title}
     </Text>
   );

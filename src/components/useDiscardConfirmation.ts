@@ -1,12 +1,16 @@
 import { router, usePreventRemove } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useServices } from '@/shell/appContext';
 
-/** Asks before a form with unsaved changes is closed in any way. Returns a function that closes it without asking. */
-export function useDiscardConfirmation(hasChanges: boolean): () => void {
+/**
+ * Asks before a form with unsaved changes is closed in any way.
+ * Returns a function that applies the form's result once, also after a double tap, and closes it without asking.
+ */
+export function useDiscardConfirmation(hasChanges: boolean): (applyResult: () => void) => void {
   const { dialogs } = useServices();
   const [isClosing, setClosing] = useState(false);
+  const isAppliedRef = useRef(false);
 
   const disablePrevention = usePreventRemove(hasChanges && !isClosing, async ({ repeat }) => {
     const choice = await dialogs.showChoiceDialog({
@@ -19,7 +23,10 @@ export function useDiscardConfirmation(hasChanges: boolean): () => void {
     repeat();
   });
 
-  return function closeForm() {
+  return function closeForm(applyResult) {
+    if (isAppliedRef.current) return;
+    isAppliedRef.current = true;
+    applyResult();
     setClosing(true);
     disablePrevention();
     router.back();

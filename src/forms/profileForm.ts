@@ -63,6 +63,6 @@ export function getInitialValues(profile: ProfileFields | null): ProfileFormValu
 
 export function getHostWarning(values: ProfileFormValues): string | undefined {
   return isPublicAddress(normalizeAddress(values).host)
-    ? 'This is a public address, so your moves could leave your network. Local addresses usually start with 192.168 or 10.'
+    ? 'This is a public address, outside your network. Local ones usually start with 192.168 or 10.'
     : undefined;
 }

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -12,6 +12,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { announceMessage } from '@/components/announceMessage';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { useHorizontalMargin } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { Notice } from '@/stores/noticeStore';
 import { colors, radii, sizes, spacing } from '@/theme';
@@ -29,18 +30,27 @@ const WRITE_FAILURE_NOTICE: Notice = {
   message: 'Takes still reach Blender. Free up storage, then retry from Takes.',
 };
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
-/** Clears the navigation bar, and Tracking's readouts in landscape. */
-const TOP_BAR_HEIGHT = 64;
+const NAVIGATION_BAR_HEIGHT = 54;
 /** In portrait, Tracking's status is under its timecode. */
-const PORTRAIT_TRACKING_TOP_BAR_HEIGHT = 108;
+const TRACKING_TOP_BAR_HEIGHTS = { portrait: 108, landscape: 64 };
 /** Fits between Tracking's side controls on the smallest phone in landscape. */
-const MAX_WIDTH = 351;
+const TRACKING_MAX_WIDTH = 351;
 
-function NoticeToast({ props: notice, isVisible, hide }: ToastConfigParams<Notice>) {
+/** Returns a position that covers no control: small over Tracking's picture, and over the large title elsewhere. */
+function useToastPosition(): ViewStyle {
   const { width, height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
-  const isPortraitTracking = usePathname() === '/tracking' && height > width;
-  const marginTop = top + (isPortraitTracking ? PORTRAIT_TRACKING_TOP_BAR_HEIGHT : TOP_BAR_HEIGHT);
+  const horizontalMargin = useHorizontalMargin();
+  return usePathname() === '/tracking'
+    ? {
+        marginTop: top + TRACKING_TOP_BAR_HEIGHTS[width > height ? 'landscape' : 'portrait'],
+        maxWidth: TRACKING_MAX_WIDTH,
+      }
+    : { marginTop: top + NAVIGATION_BAR_HEIGHT, width: width - 2 * horizontalMargin };
+}
+
+function NoticeToast({ props: notice, isVisible, hide }: ToastConfigParams<Notice>) {
+  const position = useToastPosition();
   const { icon, color } = APPEARANCES[notice.kind];
 
   function retryOperation(): void {
@@ -49,7 +59,7 @@ function NoticeToast({ props: notice, isVisible, hide }: ToastConfigParams<Notic
   }
 
   return (
-    <View aria-hidden={!isVisible} style={[styles.toast, { marginTop }]}>
+    <View aria-hidden={!isVisible} style={[styles.toast, position]}>
       <Icon icon={icon} color={color} />
       <View accessible role="alert" style={styles.text}>
         <Text variant="label" maxFontSizeMultiplier={1.5}>
@@ -105,7 +115,6 @@ export const Toasts = observer(function Toasts() {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   toast: {
-    maxWidth: MAX_WIDTH,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -118,5 +127,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.5)',
   },
-  text: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

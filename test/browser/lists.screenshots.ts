@@ -2,7 +2,8 @@ import { subHours } from 'date-fns';
 
 import type { FaultName } from '../../dev/faults';
 import { DEFAULT_OPTIONS } from '../fakes/addon/options';
-import { createStoredFiles, createStoredProfile } from '../screens/storedRecords';
+import { createStoredFiles, createStoredProfile, createStoredTake } from '../screens/storedRecords';
+import { AppDriver } from './appDriver';
 import { test } from './fixtures';
 import { swipeRowLeft, waitForText } from './listActions';
 import { pressButton } from './trackingActions';
@@ -96,6 +97,30 @@ test('pairing', async ({ app, page }) => {
   await app.runInSimulator((simulator) => simulator.scanPairingCode());
   await waitForText(page, 'Pair with this computer?');
   await app.captureState('pair', ['portrait', 'landscape']);
+});
+
+test('pairing a computer that has moved', async ({ app, page }) => {
+  await app.open({
+    route: '/pair?host=192.168.1.187&port=9000&name=Studio&computerId=studio&code=123',
+    files: createStoredFiles([createStoredProfile({ name: LONG_NAME, computerId: 'studio' })]),
+  });
+  await waitForText(page, 'Replaces its saved address');
+  await app.captureState('pair-moved');
+});
+
+// The `app` fixture would fail on the error that React logs.
+test('error boundary', async ({ page }) => {
+  const app = new AppDriver(page);
+  await app.open({ files: createStoredFiles([], [createStoredTake(1, { hasThumbnail: true })]) });
+  await page.addStyleTag({ content: 'body > :not(#root) { display: none }' });
+  await app.runInSimulator(({ services }) => {
+    services.files.getImageUri = () => {
+      throw new Error('The storage directory is missing');
+    };
+  });
+  await pressButton(page, 'Takes');
+  await waitForText(page, 'Something went wrong');
+  await app.captureState('error-boundary');
 });
 
 test('preflight passed', async ({ app, page }) => {

@@ -4,16 +4,19 @@ import { router } from 'expo-router';
 import { fillField, pressButton, renderApp, renderConnectedApp, runAction, type RenderedApp } from './renderApp';
 import { createStoredFiles, createStoredProfile } from './storedRecords';
 
-const LINK = '/pair?host=192.168.1.20&port=9000&name=Ana%27s%20Mac%20%26%20%F0%9F%8E%A5&computerId=mac&code=123';
+const LINK =
+  '/pair?host=192.168.1.20&port=9000&name=Ana%27s%20Mac%20%26%20%F0%9F%8E%A5%20%232%2B&computerId=mac&code=123';
 
 function scanCode({ addon }: RenderedApp) {
   return runAction(() => router.navigate({ pathname: '/pair', params: addon.getPairingParameters() }));
 }
 
 test('a link on a cold start asks before it saves or sends anything', async () => {
-  const { addon, stores } = await renderApp({ route: LINK });
+  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValueOnce(`phonemotiontracker:/${LINK}`);
 
-  expect(screen.getByText("Ana's Mac & 🎥")).toBeVisible();
+  const { addon, stores } = await renderApp({ route: null });
+
+  expect(screen.getByText("Ana's Mac & 🎥 #2+")).toBeVisible();
   expect(stores.profiles.all).toEqual([]);
   expect(addon.getMessages('hello')).toEqual([]);
 });

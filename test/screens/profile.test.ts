@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, fillField, pressButton, renderApp, runAction, STUDIO_PROFILE } from './renderApp';
 
@@ -21,6 +21,18 @@ test('Save lists the new computer with its cleaned address', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'Desk, 192.168.1.20:9000, Never connected' })).toBeVisible();
+});
+
+test('a double tap on Save adds one computer', async () => {
+  const { stores } = await renderNewProfile('192.168.1.20');
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  await act(async () => {
+    await fireEvent.press(saveButton);
+    await fireEvent.press(saveButton);
+  });
+
+  expect(stores.profiles.all).toHaveLength(1);
 });
 
 test('the port of a pasted address moves to the Port field', async () => {

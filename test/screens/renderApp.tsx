@@ -21,7 +21,8 @@ const PORTRAIT_METRICS: Metrics = {
 const ROUND_TRIP_MS = 200;
 
 export interface AppOptions {
-  route?: string;
+  /** With null, the router asks the system for the link that launched the app. */
+  route?: string | null;
   /** Contents by file name, for the default `services`. */
   files?: Record<string, string>;
   services?: FakeServices;

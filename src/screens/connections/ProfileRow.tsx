@@ -4,9 +4,10 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ReduceMotion } from 'react-native-reanimated';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -27,12 +28,18 @@ function describeLastConnection({ lastConnectedAt }: ConnectionProfile): string 
 
 export const ProfileRow = observer(function ProfileRow({ profile }: { profile: ConnectionProfile }) {
   const { dialogs } = useServices();
-  const { connection, profiles } = useStores();
+  const { connection, phone, profiles } = useStores();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setSwiped] = useState(false);
   const isLive = connection.isLive && connection.profile?.id === profile.id;
   const address = `${profile.host}:${profile.port}`;
   const status = isLive ? 'Connected now' : describeLastConnection(profile);
   const params = { profileId: profile.id };
+
+  function openPreflight(): void {
+    // The release that ends a swipe can also count as a press.
+    if (!isSwiped) router.navigate({ pathname: '/preflight', params });
+  }
 
   async function deleteProfile(): Promise<void> {
     if (await confirmProfileDeletion(dialogs, profile)) profiles.deleteProfile(profile.id);
@@ -47,13 +54,20 @@ export const ProfileRow = observer(function ProfileRow({ profile }: { profile: C
     </Touchable>
   );
   return (
-    <Swipeable ref={swipeableRef} overshootRight={false} renderRightActions={() => deleteButton}>
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
+      animationOptions={{ reduceMotion: phone.reduceMotion ? ReduceMotion.Always : ReduceMotion.Never }}
+      renderRightActions={() => deleteButton}
+    >
       <Card style={styles.card}>
         <Touchable
           accessibilityLabel={`${profile.name}, ${address}, ${status}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => void deleteProfile()}
-          onPress={() => router.navigate({ pathname: '/preflight', params })}
+          onPress={openPreflight}
           style={styles.summary}
         >
           <ListRow icon={Monitor} iconColor={isLive ? 'accent' : 'text'} title={profile.name} detail={address}>

@@ -24,7 +24,7 @@ export function SetupSteps() {
           accessibilityHint="Opens the setup steps"
           onPress={() => router.navigate('/help')}
         >
-          <ListRow icon={Puzzle} title="Install the add-on" detail="Then press Start in its panel" chevron />
+          <ListRow icon={Puzzle} title="Install the add-on" detail="Then press Start Server in its panel" chevron />
         </Touchable>
         <ListRow icon={Wifi} title="Join the same Wi-Fi" detail="Phone and computer together" />
         <ListRow icon={QrCode} title="Scan its code" detail="With the Camera app, or tap Detect" />

@@ -5,7 +5,7 @@ import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
 import { useStores } from '@/shell/appContext';
-import { colors, radii, spacing } from '@/theme';
+import { colors, radii } from '@/theme';
 
 const DIAMETER = 120;
 const RING_INSETS = [0, 14, 28];
@@ -37,7 +37,6 @@ const styles = StyleSheet.create({
     height: DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: spacing.md,
   },
   ring: { position: 'absolute', borderWidth: 1.5, borderColor: colors.border, borderRadius: radii.capsule },
   pulse: { width: DIAMETER, height: DIAMETER, borderColor: colors.accent },

@@ -16,7 +16,8 @@ export const ScanResults = observer(function ScanResults({ onSelect }: ScanResul
   return useStores().discovery.results.map(({ computer, savedProfile, hasMoved }) => {
     const name = savedProfile?.name ?? (computer.computerName || 'Blender');
     const address = `${computer.host}:${computer.port}`;
-    const status = savedProfile && (hasMoved ? `Moved from ${savedProfile.host}. Tap to update.` : 'Already saved');
+    const status =
+      savedProfile && (hasMoved ? `Moved from ${savedProfile.host}.\nTap to use the new address.` : 'Already saved');
     return (
       <Touchable
         key={address}

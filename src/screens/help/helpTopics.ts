@@ -36,7 +36,7 @@ const SETUP_SECTIONS: HelpSection[] = [
       {
         icon: Play,
         title: '2. Start',
-        detail: 'In the 3D Viewport, press N, open the Phone Camera tab and press Start.',
+        detail: 'In the 3D Viewport, press N, open the Phone Camera tab and press Start Server.',
       },
       {
         icon: QrCode,

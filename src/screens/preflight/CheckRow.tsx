@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsLandscape } from '@/components/useIsLandscape';
 import type { PreflightResult } from '@/stores/preflightChecks';
 import { colors, spacing } from '@/theme';
 
@@ -35,8 +36,9 @@ interface CheckRowProps {
 
 export function CheckRow({ result: { check, state, message, fix }, isRunning }: CheckRowProps) {
   const { icon, color, spokenState } = APPEARANCES[state];
+  const isLandscape = useIsLandscape();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { width: isLandscape ? '50%' : '100%' }]}>
       <View aria-hidden style={styles.state}>
         {isRunning ? <ActivityIndicator color={colors.text} /> : <Icon icon={icon} size={ICON_SIZE} color={color} />}
       </View>
@@ -54,7 +56,13 @@ export function CheckRow({ result: { check, state, message, fix }, isRunning }: 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
   state: { width: ICON_SIZE, height: ICON_SIZE, marginTop: spacing.sm, justifyContent: 'center' },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   // A button that would leave the text less than flexBasis moves under it.

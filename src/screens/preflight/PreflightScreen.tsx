@@ -36,22 +36,23 @@ function summarizeChecks(preflight: PreflightStore): string {
 }
 
 const PreflightFooter = observer(function PreflightFooter() {
-  const { canContinue } = useStores().preflight;
+  const { connection, preflight } = useStores();
+  const hasFailedToConnect = !connection.isLive && connection.issue !== null;
   const isAboveTakes = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'takes'));
   const openNextScreen = (): void => router.dismissTo(isAboveTakes ? '/takes' : '/tracking');
   return (
     <>
-      {!canContinue && !isAboveTakes && (
-        <Button label="Open without connecting" variant="plain" onPress={openNextScreen} />
-      )}
       <Button
         label="Continue"
         variant="primary"
         large
         haptic="impact"
-        disabledReason={canContinue ? null : 'You can continue once the first three checks pass.'}
+        disabledReason={preflight.canContinue ? null : 'You can continue once the first three checks pass.'}
         onPress={openNextScreen}
       />
+      {hasFailedToConnect && !isAboveTakes && (
+        <Button label="Open without connecting" variant="plain" onPress={openNextScreen} />
+      )}
     </>
   );
 });
@@ -80,7 +81,7 @@ const Checklist = observer(function Checklist({ profile: { id, name, host }, pai
       </Text>
       <StorageBanners />
       <AccessBanner />
-      <Card>
+      <Card style={styles.checks}>
         {preflight.results.map((result) => (
           <CheckRow
             key={result.check}
@@ -118,5 +119,6 @@ export const PreflightScreen = observer(function PreflightScreen() {
 });
 
 const styles = StyleSheet.create({
+  checks: { flexDirection: 'row', flexWrap: 'wrap' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -59,16 +59,13 @@ export const ProfileScreen = observer(function ProfileScreen() {
   }
 
   function saveProfile(fields: ProfileFields): void {
-    if (profile) profiles.updateProfile(profile.id, fields);
-    else profiles.createProfile(fields);
     haptics.playFeedback('success');
-    closeForm();
+    closeForm(() => (profile ? profiles.updateProfile(profile.id, fields) : profiles.createProfile(fields)));
   }
 
   async function deleteProfile(): Promise<void> {
     if (!profile || !(await confirmProfileDeletion(dialogs, profile))) return;
-    profiles.deleteProfile(profile.id);
-    closeForm();
+    closeForm(() => profiles.deleteProfile(profile.id));
   }
 
   return (

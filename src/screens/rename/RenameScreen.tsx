@@ -20,10 +20,7 @@ const RenameForm = observer(function RenameForm({ take }: { take: Take }) {
   });
   const closeForm = useDiscardConfirmation(formState.isDirty);
 
-  const saveName = handleSubmit(({ name }) => {
-    void review.renameTake(take.id, name);
-    closeForm();
-  });
+  const saveName = handleSubmit(({ name }) => closeForm(() => void review.renameTake(take.id, name)));
 
   function getWarning(): string | undefined {
     if (review.getAvailability(take) !== 'available')

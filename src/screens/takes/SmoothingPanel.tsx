@@ -36,7 +36,7 @@ export function SmoothingPanel({ take, disabledReason, onClose }: SmoothingPanel
         onValueChange={setStrength}
       />
       <Text variant="footnote" color="textSecondary">
-        You can change it later: 0% brings back the original move.{take.baked && ' Bake again afterwards.'}
+        0% always brings back the original move.{take.baked && ' Bake again afterwards.'}
       </Text>
       <ActionGrid>
         <ActionButton label="Cancel" onPress={onClose} />

@@ -79,8 +79,8 @@ export const TakeCard = observer(function TakeCard({ take, isExpanded, onExpand 
         onPress={() => stores.review.toggleStar(take)}
         style={styles.star}
       />
-      <OperationStatus takeId={take.id} />
       {isExpanded && <TakeActions take={take} />}
+      <OperationStatus takeId={take.id} />
     </Card>
   );
 });

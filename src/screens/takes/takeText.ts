@@ -35,8 +35,8 @@ export function describeTiming({ startedAt, durationMs }: Take): string {
   return `${TIME_FORMAT.format(new Date(startedAt))} · ${formatDuration(durationMs)}`;
 }
 
-export function describeFrames({ frameCount, fps }: Take): string {
-  return `${frameCount} ${frameCount === 1 ? 'frame' : 'frames'} · ${fps} FPS`;
+export function describeFrames({ frameCount, fps, status }: Take): string {
+  return `${frameCount} ${frameCount === 1 ? 'frame' : 'frames'}${status === 'failed' ? ' kept' : ''} · ${fps} FPS`;
 }
 
 /** Returns why Blender cannot act on `take`, or null when it can. */

@@ -12,6 +12,7 @@ import { pressButton } from './trackingActions';
 
 /** `blender` is a real, windowed Blender with the add-on's server on loopback. */
 export const test = appTest.extend<{ blender: BlenderSession }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   blender: async ({}, runTest) => {
     const blender = await BlenderSession.start({ windowed: true });
     await runTest(blender);

@@ -3,17 +3,17 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import { Glass } from '@/components/Glass';
 import { spacing } from '@/theme';
 
-const MIN_HEIGHT = 32;
+export const CAPSULE_HEIGHT = 32;
 
 /** A row of small text and icons on glass. */
 export function Capsule(viewProps: Omit<ViewProps, 'style'>) {
-  return <Glass {...viewProps} radius={MIN_HEIGHT / 2} style={styles.capsule} />;
+  return <Glass {...viewProps} radius={CAPSULE_HEIGHT / 2} style={styles.capsule} />;
 }
 
 const styles = StyleSheet.create({
   capsule: {
     maxWidth: '100%',
-    minHeight: MIN_HEIGHT,
+    minHeight: CAPSULE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -36,7 +36,7 @@ function turnPhone(angles, waitMs = 1000) {
 }
 
 function getStyle(testId: string) {
-  return getAnimatedStyle(screen.getByTestId(testId));
+  return getAnimatedStyle(screen.getAllByTestId(testId)[0]);
 }
 
 function getRollDegrees() {
@@ -62,7 +62,7 @@ test.each([
 ])('at a roll of %d° the line has the %s color', async (roll, colorName) => {
   await turnPhone({ roll });
 
-  expect(getStyle('roll-line').backgroundColor).toBe(colors[colorName]);
+  expect(getStyle('roll-segment').backgroundColor).toBe(colors[colorName]);
 });
 
 test('takes the short way through a roll of 180°', async () => {

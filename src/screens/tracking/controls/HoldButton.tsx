@@ -1,12 +1,12 @@
 import Hand from 'lucide-react-native/icons/hand';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 
 import { useServices, useStores } from '@/shell/appContext';
 
-import { ToolTile } from './ToolTile';
+import { ToolLabel } from './ToolTile';
 
 /** Larger than any screen: a thumb slides while the operator walks. */
 const MAX_SLIDE_DISTANCE = 2000;
@@ -15,7 +15,7 @@ const MAX_SLIDE_DISTANCE = 2000;
  * A held Pressable would be React Native's only responder. An active gesture takes its touch out of that system, so
  * another finger can press Record.
  */
-export const HoldButton = observer(function HoldButton({ style }: Pick<ViewProps, 'style'>) {
+export const HoldButton = observer(function HoldButton() {
   const { haptics } = useServices();
   const { poses } = useStores();
   useEffect(() => () => poses.setHolding(false), [poses]);
@@ -44,9 +44,8 @@ export const HoldButton = observer(function HoldButton({ style }: Pick<ViewProps
         accessibilityHint="Keeps the camera still while you walk or turn"
         aria-checked={poses.isHolding}
         onAccessibilityTap={() => setHolding(!poses.isHolding)}
-        style={style}
       >
-        <ToolTile icon={Hand} label="Hold" isActive={poses.isHolding} />
+        <ToolLabel icon={Hand} label="Hold" isActive={poses.isHolding} />
       </View>
     </GestureDetector>
   );

@@ -2,25 +2,27 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import Video from 'lucide-react-native/icons/video';
 import { observer } from 'mobx-react-lite';
-import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Glass } from '@/components/Glass';
 import { Icon } from '@/components/Icon';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { useStores } from '@/shell/appContext';
-import { sizes } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
-import { Capsule } from '../Capsule';
+import { CAPSULE_HEIGHT } from '../Capsule';
 import { getCameraPickerDisabledReason } from '../disabledReasons';
 import { useOverlays } from '../overlayState';
 import { OverlayText } from '../OverlayText';
 import { PHONE_CAMERA_CAUSES } from '../status/statusMessages';
 
-function GlassChip({ children, ...touchableProps }: PropsWithChildren<Omit<TouchableProps, 'children'>>) {
+/** A capsule inside a full-height touch target. */
+function GlassChip(touchableProps: TouchableProps) {
   return (
-    <Touchable haptic="selection" {...touchableProps} style={styles.target}>
-      <Capsule>{children}</Capsule>
-    </Touchable>
+    <View style={styles.chip}>
+      <Glass radius={CAPSULE_HEIGHT / 2} style={styles.glass} />
+      <Touchable haptic="selection" {...touchableProps} style={styles.target} />
+    </View>
   );
 }
 
@@ -72,6 +74,14 @@ export const ViewSwitch = observer(function ViewSwitch() {
 });
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, minWidth: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
+  chip: { flexShrink: 1, justifyContent: 'center' },
+  glass: { position: 'absolute', left: 0, right: 0, height: CAPSULE_HEIGHT },
+  target: {
+    height: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + spacing.xxs,
+    paddingHorizontal: spacing.md,
+  },
   label: { flexShrink: 1, fontWeight: '600' },
 });

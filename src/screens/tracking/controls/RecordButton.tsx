@@ -26,20 +26,21 @@ export const RecordButton = observer(function RecordButton() {
   const transitionStyle = useTransitionStyle(['transform', 'borderRadius']);
   const canStop = phase === 'countdown' || phase === 'recording';
   return (
-    <Touchable
-      accessibilityLabel={LABELS[phase]}
-      disabledReason={canStop ? null : getRecordDisabledReason(stores)}
-      onPress={canStop ? stopRecording : startRecording}
-      style={styles.button}
-    >
-      <Glass radius={DIAMETER / 2} style={StyleSheet.absoluteFill} />
-      <View style={styles.ring} />
-      {phase === 'saving' ? (
-        <ActivityIndicator color={colors.text} />
-      ) : (
-        <Animated.View style={[styles.symbol, canStop && styles.stopSymbol, transitionStyle]} />
-      )}
-    </Touchable>
+    <Glass radius={DIAMETER / 2}>
+      <Touchable
+        accessibilityLabel={LABELS[phase]}
+        disabledReason={canStop ? null : getRecordDisabledReason(stores)}
+        onPress={canStop ? stopRecording : startRecording}
+        style={styles.button}
+      >
+        <View style={styles.ring} />
+        {phase === 'saving' ? (
+          <ActivityIndicator color={colors.text} />
+        ) : (
+          <Animated.View style={[styles.symbol, canStop && styles.stopSymbol, transitionStyle]} />
+        )}
+      </Touchable>
+    </Glass>
   );
 });
 

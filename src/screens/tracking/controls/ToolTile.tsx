@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Glass } from '@/components/Glass';
 import { Icon } from '@/components/Icon';
@@ -9,27 +9,38 @@ import { OverlayText } from '../OverlayText';
 
 const RADIUS = 18;
 
-interface ToolTileProps {
+export interface ToolLabelProps {
   icon: LucideIcon;
   label: string;
   isActive?: boolean;
 }
 
-export function ToolTile({ icon, label, isActive }: ToolTileProps) {
+/** It surrounds the touch target, so that a pressed or disabled tool dims only its label. */
+export function ToolTile(viewProps: ViewProps) {
+  return <Glass radius={RADIUS} {...viewProps} />;
+}
+
+export function ToolLabel({ icon, label, isActive }: ToolLabelProps) {
   const color = isActive ? 'textOnAccent' : 'text';
   return (
-    <Glass radius={RADIUS} style={styles.tile}>
-      {isActive && <View style={styles.activeFill} />}
+    <View style={[styles.label, isActive && styles.active]}>
       <Icon icon={icon} color={color} />
-      <OverlayText color={color} style={styles.label}>
+      <OverlayText color={color} style={styles.text}>
         {label}
       </OverlayText>
-    </Glass>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { height: 52, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs, pointerEvents: 'none' },
-  activeFill: { position: 'absolute', inset: 0, borderRadius: RADIUS, backgroundColor: colors.accent },
-  label: { fontSize: typography.overline.fontSize, lineHeight: typography.overline.lineHeight },
+  label: {
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: RADIUS,
+    pointerEvents: 'none',
+  },
+  active: { backgroundColor: colors.accent },
+  text: { fontSize: typography.overline.fontSize, lineHeight: typography.overline.lineHeight },
 });

@@ -18,7 +18,8 @@ import { Timecode } from '../status/Timecode';
 import { Group } from './Group';
 import { useTrackingLayout } from './trackingLayout';
 
-function LiveControls() {
+/** The tools are opposite Record, so that one thumb can stay on Hold. */
+function LiveControls({ isMirrored }: { isMirrored: boolean }) {
   return (
     <>
       <Group style={styles.row}>
@@ -35,7 +36,7 @@ function LiveControls() {
           </ReadoutBar>
         </Group>
       </Group>
-      <Group style={styles.middle}>
+      <Group style={isMirrored ? styles.mirroredMiddle : styles.middle}>
         <Group style={styles.tools}>
           <ToolButtons />
         </Group>
@@ -86,7 +87,7 @@ export const LandscapeControls = observer(function LandscapeControls() {
   return (
     <Group style={[StyleSheet.absoluteFill, sideStyle]}>
       <Group style={[styles.stage, { paddingBottom }]}>
-        {connection.playback ? <PlaybackControls /> : <LiveControls />}
+        {connection.playback ? <PlaybackControls /> : <LiveControls isMirrored={rail.side === 'left'} />}
       </Group>
       <Group style={[styles.rail, { width: rail.width, paddingVertical: paddingBottom }]}>
         <CloseButton />
@@ -108,6 +109,7 @@ const styles = StyleSheet.create({
   leftReadouts: { flex: 1, flexDirection: 'row' },
   rightReadouts: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   middle: { flex: 1, flexDirection: 'row', paddingRight: TOOL_COLUMN_WIDTH },
+  mirroredMiddle: { flex: 1, flexDirection: 'row-reverse', paddingLeft: TOOL_COLUMN_WIDTH },
   tools: { width: TOOL_COLUMN_WIDTH, justifyContent: 'center', gap: spacing.sm },
   workArea: { flex: 1, justifyContent: 'flex-end', marginTop: spacing.sm, marginHorizontal: spacing.sm },
   banner: { position: 'absolute', top: 0, left: 0, right: 0, alignItems: 'center' },

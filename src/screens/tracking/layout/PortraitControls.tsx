@@ -44,7 +44,7 @@ function LiveControls() {
         <TakeReadouts />
       </ReadoutBar>
       <Group style={styles.row}>
-        <ToolButtons buttonStyle={styles.tool} />
+        <ToolButtons tileStyle={styles.tool} />
       </Group>
     </Group>
   );

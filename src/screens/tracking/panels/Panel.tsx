@@ -7,7 +7,7 @@ import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { Glass } from '@/components/Glass';
 import { IconButton } from '@/components/IconButton';
 import { useStores } from '@/shell/appContext';
-import { spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { useTrackingLayout } from '../layout/trackingLayout';
 import { useOverlays } from '../overlayState';
@@ -15,8 +15,6 @@ import { OverlayText } from '../OverlayText';
 
 const ENTRY_ANIMATION = SlideInDown.springify(250);
 const EXIT_ANIMATION = SlideOutDown.duration(250);
-/** The glass continues below the screen, which hides its bottom corners. */
-const GLASS_OVERHANG = 60;
 
 interface PanelProps extends PropsWithChildren {
   title: string;
@@ -39,7 +37,9 @@ export const Panel = observer(function Panel({ title, tabBar, children }: PanelP
       exiting={reduceMotion ? undefined : EXIT_ANIMATION}
       style={[styles.panel, panel, { left }]}
     >
-      <Glass style={styles.glass} />
+      <View style={styles.background}>
+        <Glass style={styles.glass} />
+      </View>
       <View style={[styles.header, { paddingHorizontal }]}>
         <View style={styles.titleRow}>
           <OverlayText role="heading" variant="headline" style={styles.title}>
@@ -65,7 +65,9 @@ export const Panel = observer(function Panel({ title, tabBar, children }: PanelP
 
 const styles = StyleSheet.create({
   panel: { position: 'absolute', bottom: 0 },
-  glass: { position: 'absolute', top: 0, right: 0, bottom: -GLASS_OVERHANG, left: 0 },
+  background: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  // The glass continues below the screen, which hides its bottom corners.
+  glass: { position: 'absolute', top: 0, right: 0, bottom: -radii.panel, left: 0 },
   header: { paddingVertical: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },

@@ -40,8 +40,8 @@ export const Guides = observer(function Guides({ width, height }: Size) {
           fillRule="evenodd"
         />
       )}
-      {showThirds && <GuideLine testID="thirds" path={createThirdsPath(area)} opacity={0.55} />}
-      {showSafeAreas && <GuideLine testID="safe-areas" path={createSafeAreasPath(area)} opacity={0.55} />}
+      {showThirds && <GuideLine testID="thirds" path={createThirdsPath(area)} opacity={0.8} />}
+      {showSafeAreas && <GuideLine testID="safe-areas" path={createSafeAreasPath(area)} opacity={0.8} />}
       {showCenterMark && <GuideLine testID="center-mark" path={createCenterMarkPath(area)} opacity={1} />}
     </Svg>
   );

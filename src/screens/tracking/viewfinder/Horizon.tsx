@@ -38,16 +38,20 @@ function Rung({ angleDegrees, pitchDegrees }: { angleDegrees: number; pitchDegre
   );
 }
 
-/** The roll line between two fixed marks, and the pitch ladder. */
-export const Horizon = observer(function Horizon() {
-  const { rollDegrees, pitchDegrees } = useHorizonAngles();
+function RollSegment({ rollDegrees }: { rollDegrees: DerivedValue<number> }) {
   const { accent: levelColor, text: tiltedColor } = colors;
-  const rollStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rollDegrees.get().toFixed(2)}deg` }] }));
-  const pitchStyle = useAnimatedStyle(() => ({ transform: [{ translateY: pitchDegrees.get() * POINTS_PER_DEGREE }] }));
   const colorStyle = useAnimatedStyle(() => {
     const errorDegrees = rollDegrees.get() - 360 * Math.round(rollDegrees.get() / 360);
     return { backgroundColor: Math.abs(errorDegrees) < LEVEL_TOLERANCE_DEGREES ? levelColor : tiltedColor };
   });
+  return <Animated.View testID="roll-segment" style={[styles.line, styles.rollSegment, colorStyle]} />;
+}
+
+/** The roll line between two fixed marks, and the pitch ladder. */
+export const Horizon = observer(function Horizon() {
+  const { rollDegrees, pitchDegrees } = useHorizonAngles();
+  const rollStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rollDegrees.get().toFixed(2)}deg` }] }));
+  const pitchStyle = useAnimatedStyle(() => ({ transform: [{ translateY: pitchDegrees.get() * POINTS_PER_DEGREE }] }));
   return (
     <>
       <View style={styles.fixedMarks}>
@@ -61,8 +65,8 @@ export const Horizon = observer(function Horizon() {
           ))}
         </Animated.View>
         <View style={styles.rollLine}>
-          <Animated.View testID="roll-line" style={[styles.line, styles.rollSegment, colorStyle]} />
-          <Animated.View style={[styles.line, styles.rollSegment, colorStyle]} />
+          <RollSegment rollDegrees={rollDegrees} />
+          <RollSegment rollDegrees={rollDegrees} />
         </View>
       </Animated.View>
     </>

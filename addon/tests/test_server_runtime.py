@@ -18,7 +18,7 @@ class ServerLifecycleTest(RunningAddonTestCase):
     def test_an_approved_phone_moves_the_camera(self):
         self.assert_camera_follows_client(self.connect_controlling_client())
 
-    def test_a_taken_port_is_named_and_leaves_no_socket_open(self):
+    def test_a_taken_port_is_named(self):
         operators.stop_server()
         for socket_type, taken_port in ((socket.SOCK_DGRAM, self.port), (socket.SOCK_STREAM, self.port + 1)):
             with self.subTest(socket_type):
@@ -27,6 +27,15 @@ class ServerLifecycleTest(RunningAddonTestCase):
                     self.start_server()
 
                 self.assertIn(f"Port {taken_port} is in use", server_runtime.get_start_error())
+
+    def test_a_taken_port_leaves_no_socket_open(self):
+        operators.stop_server()
+        for socket_type, taken_port in ((socket.SOCK_DGRAM, self.port), (socket.SOCK_STREAM, self.port + 1)):
+            with self.subTest(socket_type):
+                with socket.socket(type=socket_type) as other_socket, self.assertRaises(RuntimeError):
+                    other_socket.bind((LOOPBACK_HOST, taken_port))
+                    self.start_server()
+
                 self.assertTrue(are_ports_free(self.port))
 
     def test_an_invalid_bind_host_is_refused(self):
@@ -106,11 +115,18 @@ class DeviceOperatorTest(RunningAddonTestCase):
 
         self.assertEqual(self.get_error_codes("token-a", "token-b"), ["approval_required", "approval_denied"])
 
-    def test_forget_disconnects_the_device_and_revokes_its_token(self):
+    def test_forget_disconnects_the_device(self):
         client = self.connect_controlling_client(WebSocketClient)
         (device_key,) = server_runtime.get_device_store().get_device_names()
 
         operators.forget_device(device_key=device_key)
 
         self.assertEqual(client.wait_until(lambda: client.close_code), 1000)
+
+    def test_forget_revokes_the_token(self):
+        self.connect_controlling_client()
+        (device_key,) = server_runtime.get_device_store().get_device_names()
+
+        operators.forget_device(device_key=device_key)
+
         self.assertEqual(self.get_error_codes("token-a"), ["approval_required"])

@@ -150,12 +150,18 @@ class BakeJobTest(SceneTestCase):
     def test_reports_the_take_as_baked(self):
         self.assertTrue(finish_job(self.job).take.baked)
 
-    def test_returns_to_the_frame_and_the_live_pose(self):
+    def test_returns_to_the_artists_frame(self):
         self.send_pose((0, 5, 0))
 
         finish_job(self.job)
 
         self.assertEqual(self.scene.frame_current, 77)
+
+    def test_returns_to_the_live_pose(self):
+        self.send_pose((0, 5, 0))
+
+        finish_job(self.job)
+
         self.assert_location((1, 2, 8))
 
     def test_is_not_affected_by_poses_or_the_end_of_control(self):

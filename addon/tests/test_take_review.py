@@ -57,14 +57,21 @@ class PlaybackTest(ReviewTestCase):
 
         self.assert_location((1, 2, 4), frame=34)
 
-    def test_returns_to_the_live_pose_and_the_artists_timeline(self):
-        expected_settings = self.get_timeline_settings()
+    def test_returns_to_the_live_pose(self):
         self.controller.run_command(PlayTake(self.newer_take_id))
         self.controller.run_command(PlayTake(self.take_id))
 
         self.controller.run_command(StopPlayback())
 
         self.assert_location((1, 2, 4))
+
+    def test_returns_to_the_artists_timeline(self):
+        expected_settings = self.get_timeline_settings()
+        self.controller.run_command(PlayTake(self.newer_take_id))
+        self.controller.run_command(PlayTake(self.take_id))
+
+        self.controller.run_command(StopPlayback())
+
         self.assertEqual((self.scene.frame_current, self.get_timeline_settings()), (5, expected_settings))
 
     def test_plays_without_control(self):

@@ -21,7 +21,7 @@ class IdReference:
         self._data_block = data_block
         self._generation = self._current_generation
 
-    def resolve(self, collection: bpy.types.bpy_prop_collection) -> bpy.types.ID | None:
+    def find_data_block(self, collection: bpy.types.bpy_prop_collection) -> bpy.types.ID | None:
         """collection is the data-block's collection in bpy.data."""
         if self._generation != self._current_generation:
             self._generation = self._current_generation

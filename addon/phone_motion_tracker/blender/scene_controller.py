@@ -62,7 +62,7 @@ class SceneController:
         # A bake or render that uses the playback needs no control.
         if self.session.playback is None or self.session.get_operation_in_progress() is None:
             self.session.close_playback()
-            self.session.camera_override.release()
+            self.session.camera_override.release_camera()
 
     def apply_poses(self, poses: Sequence[messages.Pose]) -> None:
         self.session.apply_poses(poses)

@@ -12,7 +12,7 @@ from .timeline import restore_timeline_settings
 
 @persistent
 def _handle_save_pre(*_arguments: object) -> None:
-    get_scene_controller().session.camera_override.suspend()
+    get_scene_controller().session.camera_override.suspend_override()
     restore_timeline_settings()
 
 
@@ -20,7 +20,7 @@ def _handle_save_pre(*_arguments: object) -> None:
 def _handle_save_post(*_arguments: object) -> None:
     session = get_scene_controller().session
     if not session.render_guard.is_active():
-        session.camera_override.resume()
+        session.camera_override.resume_override()
     _apply_timeline_settings()
 
 
@@ -34,7 +34,7 @@ def _handle_render_init(*_arguments: object) -> None:
 @persistent
 def _handle_undo_pre(*_arguments: object) -> None:
     # The suspended state refers to data-blocks, which undo invalidates.
-    get_scene_controller().session.camera_override.resume()
+    get_scene_controller().session.camera_override.resume_override()
 
 
 @persistent

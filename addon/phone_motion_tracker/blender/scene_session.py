@@ -22,7 +22,7 @@ class SceneSession:
         self.camera_override = CameraOverride()
         self.selection = CameraSelection()
         self.live = LiveControl(self.camera_override)
-        self.render_guard = RenderGuard(self._suspend_for_render, self.camera_override.resume)
+        self.render_guard = RenderGuard(self._suspend_for_render, self.camera_override.resume_override)
         self.recorder = TakeRecorder()
         self.playback: TakePlayback | None = None
         # Set while a bake steps through the playback.
@@ -31,7 +31,7 @@ class SceneSession:
     def get_camera(self) -> bpy.types.Object | None:
         """Return the camera that is recording, else the one that plays a take, else the selected one."""
         if recording := self.recorder.get_running_recording():
-            return get_camera_in_scene(recording.camera_reference.resolve(bpy.data.objects))
+            return get_camera_in_scene(recording.camera_reference.find_data_block(bpy.data.objects))
         if self.playback:
             return get_camera_in_scene(self.camera_override.get_camera())
         return self.selection.get_camera(bpy.context.scene)
@@ -105,12 +105,12 @@ class SceneSession:
         # A take under review is rendered as it is shown.
         if self.playback and self.bake_fraction is None:
             return
-        self.camera_override.suspend()
+        self.camera_override.suspend_override()
         # So is a live camera that has no animation to play.
         camera = self.camera_override.get_camera()
         animation_data = camera.animation_data if camera else None
         if not (animation_data and (animation_data.action or animation_data.nla_tracks)):
-            self.camera_override.resume()
+            self.camera_override.resume_override()
 
     def _find_controllable_camera(self) -> bpy.types.Object | None:
         if self.live.is_paused or self.playback or self.render_guard.is_active():

@@ -23,7 +23,7 @@ class TimelineOverride:
         self.apply_settings()
 
     def apply_settings(self) -> None:
-        scene = self._scene_reference.resolve(bpy.data.scenes)
+        scene = self._scene_reference.find_data_block(bpy.data.scenes)
         if scene is None:
             return
         snapshot = scene.phone_motion_tracker
@@ -32,13 +32,13 @@ class TimelineOverride:
                 setattr(snapshot, name, getattr(scene, name))
             snapshot.format_version = FORMAT_VERSION
             snapshot.is_stored = True
-        _set_scene_camera(scene, self._camera_reference.resolve(bpy.data.objects))
+        _set_scene_camera(scene, self._camera_reference.find_data_block(bpy.data.objects))
         scene.sync_mode = "AUDIO_SYNC"
         _set_preview_range(scene, math.floor(self.start_frame), min(math.ceil(self.end_frame), MAX_BLENDER_FRAME))
 
     def seek_frame(self, frame: float, *, paused: bool) -> None:
         stop_animation()
-        scene = self._scene_reference.resolve(bpy.data.scenes)
+        scene = self._scene_reference.find_data_block(bpy.data.scenes)
         # Evaluating a heavy scene again would delay the start of a take.
         if scene and frame != scene.frame_float:
             set_frame(scene, frame)

@@ -50,7 +50,7 @@ class AccessControl:
         if pairing_code is not None and secrets.compare_digest(pairing_code.encode(), self.pairing_code.encode()):
             self.pairing_code = generate_pairing_code()
             self.approve_device(device)
-        self._store.reload()
+        self._store.reload_file()
         if device.key in self.temporary_devices or device.key in self._store.get_device_names():
             self.pending_devices.pop(device.key, None)
             return

@@ -18,7 +18,7 @@ class DeviceStore:
         self.path = path
         self.issue: StoreIssue | None = None
         self._document: dict[str, Any] = {"version": FORMAT_VERSION, "computerId": str(uuid.uuid4()), "devices": {}}
-        self.reload()
+        self.reload_file()
 
     def get_computer_id(self) -> str:
         return self._document["computerId"]
@@ -31,7 +31,7 @@ class DeviceStore:
             if isinstance(record, dict) and isinstance(record.get("name"), str)
         }
 
-    def reload(self) -> bool:
+    def reload_file(self) -> bool:
         """Read the file, and return whether it may be overwritten."""
         try:
             document = json.loads(self.path.read_bytes())
@@ -47,15 +47,15 @@ class DeviceStore:
         return read_issue is None
 
     def save_computer_id(self) -> None:
-        if self.reload() and not self.path.exists():
+        if self.reload_file() and not self.path.exists():
             self._write_devices({})
 
     def add_device(self, token_hash: str, name: str) -> bool:
         """Return whether the device was saved."""
-        return self.reload() and self._write_devices(self._document["devices"] | {token_hash: {"name": name}})
+        return self.reload_file() and self._write_devices(self._document["devices"] | {token_hash: {"name": name}})
 
     def remove_device(self, token_hash: str) -> None:
-        is_writable = self.reload()
+        is_writable = self.reload_file()
         if self._document["devices"].pop(token_hash, None) is not None and is_writable:
             self._write_devices(self._document["devices"])
 

@@ -43,5 +43,5 @@ def decode_envelope(data: bytes) -> Envelope:
     if not isinstance(document, dict):
         raise ProtocolError("message must be a JSON object")
     fields = Fields(document)
-    message_type = fields.read("t", validate_identifier)
+    message_type = fields.read_required("t", validate_identifier)
     return Envelope(message_type, fields.read_optional("requestId", validate_identifier), fields)

@@ -15,7 +15,7 @@ UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 
 class Fields(dict[str, Any]):
-    def read(self, name: str, validate: Validator[Value]) -> Value:
+    def read_required(self, name: str, validate: Validator[Value]) -> Value:
         value = self.get(name)
         if value is None:
             raise ProtocolError(f"{name} is required")

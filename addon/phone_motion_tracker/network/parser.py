@@ -72,10 +72,10 @@ def parse_hello(fields: Fields) -> messages.Hello:
 
 def parse_pose(fields: Fields) -> messages.Pose:
     return messages.Pose(
-        sequence_number=fields.read("seq", validate_counter),
-        timestamp_seconds=fields.read("ts", validate_timestamp),
+        sequence_number=fields.read_required("seq", validate_counter),
+        timestamp_seconds=fields.read_required("ts", validate_timestamp),
         position=fields.read_optional("p", validate_position),
-        rotation=fields.read("q", validate_rotation),
+        rotation=fields.read_required("q", validate_rotation),
         focal_length_mm=fields.read_optional("fl", validate_focal_length),
         recenter_count=fields.read_optional("recenterCount", validate_counter) or 0,
         focus_distance_meters=fields.read_optional("focusDistanceMeters", validate_focus_distance),
@@ -87,11 +87,11 @@ def parse_pose(fields: Fields) -> messages.Pose:
 
 def parse_record(fields: Fields) -> messages.StartTake | messages.StopTake:
     take_id = fields.read_optional("takeId", validate_identifier)
-    if not fields.read("on", validate_boolean):
+    if not fields.read_required("on", validate_boolean):
         return messages.StopTake(take_id, fields.read_optional("lastSequenceNumber", validate_counter))
     return messages.StartTake(
-        fps=fields.read("fps", validate_fps),
-        name=fields.read("name", validate_take_name),
+        fps=fields.read_required("fps", validate_fps),
+        name=fields.read_required("name", validate_take_name),
         take_id=take_id,
         first_sequence_number=fields.read_optional("firstSequenceNumber", validate_counter),
         start_timestamp_seconds=fields.read_optional("startTimestamp", validate_timestamp),
@@ -99,44 +99,48 @@ def parse_record(fields: Fields) -> messages.StartTake | messages.StopTake:
 
 
 def read_take_id(fields: Fields) -> str:
-    return fields.read("takeId", validate_identifier)
+    return fields.read_required("takeId", validate_identifier)
 
 
 PARSERS: dict[str, Callable[[Fields], messages.SessionMessage]] = {
     "pose": parse_pose,
     "rec": parse_record,
-    "ping": lambda fields: messages.Ping(fields.read("n", validate_counter)),
+    "ping": lambda fields: messages.Ping(fields.read_required("n", validate_counter)),
     "focus": lambda fields: messages.Focus(
-        focus_distance_meters=fields.read("d", validate_focus_distance),
+        focus_distance_meters=fields.read_required("d", validate_focus_distance),
         normalized_point=fields.read_optional("normalizedPoint", validate_point),
         measure_only=fields.read_optional("measureOnly", validate_boolean) or False,
     ),
     "smooth": lambda fields: messages.SmoothTake(
-        action_name=fields.read("action", validate_datablock_name),
-        strength=fields.read("strength", validate_fraction),
+        action_name=fields.read_required("action", validate_datablock_name),
+        strength=fields.read_required("strength", validate_fraction),
         take_id=fields.read_optional("takeId", validate_identifier),
     ),
     "bake": lambda fields: messages.BakeTake(
-        action_name=fields.read("action", validate_datablock_name),
+        action_name=fields.read_required("action", validate_datablock_name),
         take_id=fields.read_optional("takeId", validate_identifier),
     ),
     "get_take": lambda fields: messages.GetTake(read_take_id(fields)),
     "set_active_take": lambda fields: messages.SetActiveTake(read_take_id(fields)),
-    "rename_take": lambda fields: messages.RenameTake(read_take_id(fields), fields.read("name", validate_take_name)),
+    "rename_take": lambda fields: messages.RenameTake(
+        read_take_id(fields), fields.read_required("name", validate_take_name)
+    ),
     "delete_take": lambda fields: messages.DeleteTake(read_take_id(fields)),
     "play_take": lambda fields: messages.PlayTake(
         take_id=read_take_id(fields),
-        paused=fields.read("paused", validate_boolean),
+        paused=fields.read_required("paused", validate_boolean),
         frame=fields.read_optional("frame", validate_frame),
     ),
     "stop_playback": lambda _: messages.StopPlayback(),
-    "select_camera": lambda fields: messages.SelectCamera(fields.read("cameraName", validate_datablock_name)),
+    "select_camera": lambda fields: messages.SelectCamera(fields.read_required("cameraName", validate_datablock_name)),
     "create_camera": lambda _: messages.CreateCamera(),
-    "acquire_control": lambda fields: messages.AcquireControl(fields.read("streamId", validate_identifier)),
+    "acquire_control": lambda fields: messages.AcquireControl(fields.read_required("streamId", validate_identifier)),
     "release_control": lambda _: messages.ReleaseControl(),
-    "start_preview": lambda fields: messages.StartPreview(fields.read("longSidePixels", validate_preview_size)),
+    "start_preview": lambda fields: messages.StartPreview(
+        fields.read_required("longSidePixels", validate_preview_size)
+    ),
     "stop_preview": lambda _: messages.StopPreview(),
-    "preview_ack": lambda fields: messages.PreviewAck(fields.read("frameId", validate_counter)),
+    "preview_ack": lambda fields: messages.PreviewAck(fields.read_required("frameId", validate_counter)),
 }
 
 

@@ -62,7 +62,7 @@ class CommandTest(ServerTestCase):
 
         self.assertEqual(reply["errorCode"], "internal_error")
 
-    def test_a_repeating_exception_is_logged_once_and_does_not_stop_the_server(self):
+    def test_a_repeating_exception_is_logged_once(self):
         client = self.connect_controlling_client()
         self.scene.apply_poses.side_effect = self.scene.get_scene_state.side_effect = ReferenceError("removed")
 
@@ -72,6 +72,16 @@ class CommandTest(ServerTestCase):
                 self.advance_time(1)
 
         self.assertEqual(len(logs.records), 1)
+
+    def test_a_repeating_exception_does_not_stop_the_server(self):
+        client = self.connect_controlling_client()
+        self.scene.apply_poses.side_effect = self.scene.get_scene_state.side_effect = ReferenceError("removed")
+
+        with self.assertLogs(level="ERROR"):
+            for sequence_number in range(3):
+                client.send(create_pose(sequence_number))
+                self.advance_time(1)
+
         self.assertEqual(client.run_command("create_camera")["t"], "ok")
 
 

@@ -66,7 +66,7 @@ class DeviceStoreTest(unittest.TestCase):
 
         self.assertEqual(DeviceStore(self.path).get_device_names(), {"hash-b": "B"})
 
-    def test_a_failed_write_is_reported_and_keeps_the_previous_content(self):
+    def test_a_failed_write_is_reported(self):
         store = DeviceStore(self.path)
         store.add_device("hash-a", "A")
 
@@ -74,4 +74,12 @@ class DeviceStoreTest(unittest.TestCase):
             store.add_device("hash-b", "B")
 
         self.assertEqual(store.issue, "write_failed")
+
+    def test_a_failed_write_keeps_the_previous_content(self):
+        store = DeviceStore(self.path)
+        store.add_device("hash-a", "A")
+
+        with patch("os.fsync", side_effect=OSError("no space left on device")):
+            store.add_device("hash-b", "B")
+
         self.assertEqual(DeviceStore(self.path).get_device_names(), {"hash-a": "A"})

@@ -31,10 +31,10 @@ class CameraBinding:
         self._phone_rotation: FloatArray = np.array([1.0, 0, 0, 0])
         self.recenter_count = 0
 
-    def attach(self, camera: bpy.types.Object) -> None:
+    def attach_camera(self, camera: bpy.types.Object) -> None:
         store_artist_edits(camera)
         assign_live_animation(camera, camera.phone_motion_tracker.original.object_animation, TRANSFORM_PATHS)
-        self.lens.attach(camera)
+        self.lens.attach_camera(camera)
         remove_unused_live_copies()
         self._write_transform(camera)
 

@@ -19,7 +19,7 @@ class LensControl:
         self._pose_values: dict[LensChannel, float] | None = None
         self.controlled_values: dict[LensChannel, float] = {}
 
-    def attach(self, camera: bpy.types.Object) -> None:
+    def attach_camera(self, camera: bpy.types.Object) -> None:
         """Suspend whatever overrides the controlled channels, and write their values."""
         mark_lens_replaced(camera, self.controlled_values)
         controlled_paths = {channel.data_path for channel in self.controlled_values}
@@ -44,7 +44,7 @@ class LensControl:
         has_new_channel = not values.keys() <= self.controlled_values.keys()
         self.controlled_values |= values
         if has_new_channel:
-            self.attach(camera)
+            self.attach_camera(camera)
         else:
             # A take records the phone's values, so they also replace an edit that the artist has made meanwhile.
             write_lens_values(camera, self.controlled_values)

@@ -52,12 +52,12 @@ class LiveControl:
         """Make the camera live unless it already is."""
         stream = self.require_stream()
         if not camera.phone_motion_tracker.is_overridden or self._camera_override.get_camera() != camera:
-            self._camera_override.acquire(camera)
+            self._camera_override.acquire_camera(camera)
             self._is_attached = False
         store_camera_name(camera)
         if self.binding is None or not self._is_attached:
             self.binding = stream.bind_camera(camera)
-            self.binding.attach(camera)
+            self.binding.attach_camera(camera)
             self._is_attached = True
         return self.binding
 
@@ -68,7 +68,7 @@ class LiveControl:
     def detach_camera(self) -> None:
         self.end_pause()
         self.binding = None
-        self._camera_override.release()
+        self._camera_override.release_camera()
 
     def clear_bindings(self) -> None:
         self.binding = None

@@ -17,10 +17,10 @@ class CameraOverride:
         self._suspended_state: SimpleNamespace | None = None
 
     def get_camera(self) -> bpy.types.Object | None:
-        return self._camera_reference.resolve(bpy.data.objects) if self._camera_reference else None
+        return self._camera_reference.find_data_block(bpy.data.objects) if self._camera_reference else None
 
-    def acquire(self, camera: bpy.types.Object) -> None:
-        self.release()
+    def acquire_camera(self, camera: bpy.types.Object) -> None:
+        self.release_camera()
         # An action that was just assigned reaches the camera's properties only when it is evaluated.
         bpy.context.view_layer.update()
         store_idle_state(camera)
@@ -28,7 +28,7 @@ class CameraOverride:
         store_camera_name(camera)
         self._camera_reference = IdReference(camera)
 
-    def release(self) -> None:
+    def release_camera(self) -> None:
         camera = self.get_camera()
         if camera and camera.phone_motion_tracker.is_overridden:
             restore_idle_state(camera)
@@ -37,15 +37,15 @@ class CameraOverride:
         _clear_inherited_flags()
         remove_unused_live_copies()
 
-    def suspend(self) -> None:
-        """Show the idle state until resume is called, for saving or rendering."""
+    def suspend_override(self) -> None:
+        """Show the idle state until resume_override is called, for saving or rendering."""
         camera = self.get_camera()
         if camera and camera.phone_motion_tracker.is_overridden:
             self._suspended_state = create_temporary_snapshot(camera)
             restore_idle_state(camera)
             _clear_inherited_flags()
 
-    def resume(self) -> None:
+    def resume_override(self) -> None:
         state, self._suspended_state = self._suspended_state, None
         if state and (camera := self.get_camera()):
             restore_snapshot(camera, state)

@@ -31,7 +31,7 @@ class PoseStream:
 
     def bind_camera(self, camera: bpy.types.Object) -> CameraBinding:
         """Return the camera's binding. Every other camera stays where the operator left it."""
-        bindings = {binding.camera_reference.resolve(bpy.data.objects): binding for binding in self._bindings}
+        bindings = {binding.camera_reference.find_data_block(bpy.data.objects): binding for binding in self._bindings}
         bindings.pop(None, None)
         camera_binding = bindings.pop(camera, None) or CameraBinding(camera)
         for binding in bindings.values():

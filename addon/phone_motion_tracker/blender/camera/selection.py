@@ -26,7 +26,7 @@ class CameraSelection:
             self._camera_reference = None
         self._scene_camera_name = scene_camera_name
 
-        pinned_camera = self._camera_reference.resolve(bpy.data.objects) if self._camera_reference else None
+        pinned_camera = self._camera_reference.find_data_block(bpy.data.objects) if self._camera_reference else None
         return get_camera_in_scene(pinned_camera) or get_camera_in_scene(scene.camera)
 
     def pin_camera(self, scene: bpy.types.Scene, camera: bpy.types.Object) -> None:

@@ -19,7 +19,7 @@ class TakePlayback:
         self.take_id: str = take.take_id
         self._camera_override = camera_override
         self._is_paused = True
-        camera_override.acquire(camera)
+        camera_override.acquire_camera(camera)
         assign_take(camera, take)
         self.timeline = TimelineOverride(camera, *frame_range)
 
@@ -45,5 +45,5 @@ class TakePlayback:
         return PlaybackState(self.take_id, self.timeline.start_frame, self.timeline.end_frame, paused)
 
     def close(self) -> None:
-        self._camera_override.release()
+        self._camera_override.release_camera()
         self.timeline.close()

@@ -39,7 +39,7 @@ class TakeRecorder:
         if len(self._incomplete_recordings) > _MAX_INCOMPLETE_RECORDING_COUNT:
             self.discard_recording(next(iter(self._incomplete_recordings)))
 
-        camera = recording.camera_reference.resolve(bpy.data.objects)
+        camera = recording.camera_reference.find_data_block(bpy.data.objects)
         max_frame_count = (MAX_TAKE_SECONDS + LIMIT_MARGIN_SECONDS) * get_scene_fps(bpy.context.scene)
         self.timeline = TimelineOverride(camera, recording.start_frame, recording.start_frame + max_frame_count)
         self.timeline.seek_frame(recording.start_frame, paused=False)

@@ -43,7 +43,7 @@ def write_take(recording: Recording) -> TakeProperties | None:
 
 
 def _create_take(recording: Recording) -> TakeProperties:
-    camera = recording.camera_reference.resolve(bpy.data.objects)
+    camera = recording.camera_reference.find_data_block(bpy.data.objects)
     if camera:
         # Undo during the take can have removed the stored original.
         store_idle_state(camera)

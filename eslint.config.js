@@ -33,9 +33,13 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['src/**'],
+    rules: { 'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes does not have it.' }] },
+  },
   restrictImports(['src/**/*.{ts,tsx}'], [FAKES, DEVICE]),
   restrictImports(['index.ts', 'src/device/**/*.{ts,tsx}', 'modules/**/*.{ts,tsx}'], [FAKES]),
   restrictImports(['src/stores/**/*.ts'], [FAKES, DEVICE, USER_INTERFACE]),
-  restrictImports(['src/{motion,link,storage}/**/*.ts'], [FAKES, DEVICE, USER_INTERFACE, STORES]),
+  restrictImports(['src/{forms,link,motion,storage}/**/*.ts'], [FAKES, DEVICE, USER_INTERFACE, STORES]),
   restrictImports(['src/{app,screens,components}/**/*.{ts,tsx}'], [FAKES, DEVICE, SOCKETS]),
 ]);

@@ -15,9 +15,15 @@ export class PhoneStore {
   orientation: InterfaceOrientation = 'portrait';
   reduceMotion = false;
   reduceTransparency = false;
+  private lockedOrientation: InterfaceOrientation | null = null;
 
   constructor(private readonly services: Services) {
     makeAutoObservable(this, { network: observableStruct }, STORE_OPTIONS);
+  }
+
+  /** iOS can refuse a lock and rotate the interface anyway, which must not roll the shot. */
+  get cameraOrientation(): InterfaceOrientation {
+    return this.lockedOrientation ?? this.orientation;
   }
 
   async loadState(): Promise<void> {
@@ -37,6 +43,12 @@ export class PhoneStore {
       display.addOrientationListener(this.setOrientation),
       accessibility.addPreferencesListener(this.setPreferences),
     ];
+  }
+
+  setOrientationLocked(isLocked: boolean): void {
+    this.lockedOrientation = isLocked ? this.orientation : null;
+    if (isLocked) this.services.display.lockOrientation(this.orientation);
+    else this.services.display.unlockOrientation();
   }
 
   private setForeground(isForeground: boolean): void {

@@ -53,7 +53,7 @@ export class PoseStore {
     const { sensitivity, smoothing, positionScale, rotationOnly, levelHorizon, moveSpeedMetersPerSecond } =
       settings.values;
     return {
-      orientation: phone.orientation,
+      orientation: phone.cameraOrientation,
       sensitivity,
       smoothing,
       positionScale,

@@ -81,7 +81,7 @@ function checkAddon({ linkState, latencyMs, profile, isLocalNetworkDenied }: Pre
   if (linkState.issue === null) return CHECKING;
   return {
     state: 'fail',
-    message: `No answer on port ${profile.port}. Press Start in Blender’s Phone Camera panel and check the firewall.`,
+    message: `No answer on port ${profile.port}. Press Start Server in Blender’s Phone Camera panel and check the firewall.`,
     fix: { type: 'detect' },
   };
 }

@@ -92,7 +92,7 @@ export class RecordingStore {
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { phone, poses, services } = this.dependencies;
+    const { phone, poses } = this.dependencies;
     return [
       poses.addPoseListener(this.addPose),
       reaction(
@@ -101,11 +101,7 @@ export class RecordingStore {
           if (failureReason) this.endTake(failureReason);
         },
       ),
-      reaction(
-        () => this.phase === 'countdown' || this.phase === 'recording',
-        (isLocked) =>
-          isLocked ? services.display.lockOrientation(phone.orientation) : services.display.unlockOrientation(),
-      ),
+      reaction(() => this.phase === 'countdown' || this.phase === 'recording', phone.setOrientationLocked),
       () => this.timer.cancel(),
     ];
   }

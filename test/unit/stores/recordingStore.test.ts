@@ -107,3 +107,14 @@ test('take numbers continue after a rename', async () => {
 
   expect((await recordTake(1)).name).toBe('Take 2');
 });
+
+test('the shot does not roll when iOS refuses the orientation lock during a take', async () => {
+  const { emitSamples, poses, recording, services } = await createLiveFixture();
+  jest.spyOn(services.display, 'lockOrientation').mockImplementation();
+  recording.startRecording();
+
+  services.display.rotateDevice('portrait');
+  await emitSamples(1);
+
+  expect(poses.getLatestPose().rotation[3]).toBeCloseTo(1);
+});

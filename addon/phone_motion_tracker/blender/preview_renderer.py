@@ -38,6 +38,7 @@ class PreviewRenderer:
         self._has_toggled_overlays = False
         self._drawn_view_key: tuple[object, ...] | None = None
         self._unanswered_request_count = 0
+        self._requested_scene_name = ""
         self._failure_seconds: float | None = None
 
     def start(self, long_side_pixels: int) -> None:
@@ -82,6 +83,7 @@ class PreviewRenderer:
             self._drawn_view_key = None
         elif _get_view_key(space, camera) != self._drawn_view_key:
             self._unanswered_request_count += 1
+            self._requested_scene_name = bpy.context.scene.name_full
             _get_visible_3d_areas()[0].tag_redraw()
 
     def pop_frame(self) -> PreviewFrame | None:
@@ -100,7 +102,7 @@ class PreviewRenderer:
 
     def _handle_redraw(self) -> None:
         # Drawing toggles view settings, which causes another redraw. That one finds no request.
-        if self._unanswered_request_count == 0:
+        if self._unanswered_request_count == 0 or bpy.context.scene.name_full != self._requested_scene_name:
             return
         self._unanswered_request_count = 0
         space, camera = _find_shading_space(), self._get_camera()

@@ -105,6 +105,18 @@ class PreviewRendererTest(PreviewTestCase):
 
         self.assert_square_bounds(frame.jpeg, (0.1, 0.1, 0.5, 0.9))
 
+    def test_ignores_a_window_that_shows_another_scene(self):
+        self.run_operator(bpy.ops.wm.window_new_main, "VIEW_3D")
+        other_window = bpy.context.window_manager.windows[-1]
+        self.window.scene = bpy.data.scenes.new("Empty")
+
+        # Both windows redraw, and the one with the empty scene is first.
+        with bpy.context.temp_override(window=other_window, scene=self.scene):
+            self.renderer.request_frame()
+        frame = yield from wait_until(self.renderer.pop_frame)
+
+        self.assert_square_bounds(frame.jpeg)
+
     def fail_step(self, function_name, error):
         with mock.patch.object(preview_renderer, function_name, side_effect=error), self.assertLogs():
             return (yield from wait_until(lambda: self.poll_frame() or self.renderer.get_issue()))

@@ -12,19 +12,29 @@ import { pressButton } from './trackingActions';
 
 /** `blender` is a real, windowed Blender with the add-on's server on loopback. */
 export const test = appTest.extend<{ blender: BlenderSession }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  blender: async ({}, runTest) => {
+  blender: async ({ page }, runTest) => {
     const blender = await BlenderSession.start({ windowed: true });
     await runTest(blender);
+    // An open page would log each failed attempt to reconnect.
+    await page.close();
     await blender.close();
   },
 });
 
+/** Also draws the scene once, because compiling its shaders stalls Blender past the app's connect timeout. */
 export function buildDemoScene(blender: BlenderSession, shadingType: 'SOLID' | 'RENDERED') {
-  return blender.runPython('import runpy; runpy.run_path(script_path)["build_scene"](shading_type)', {
-    script_path: path.join(REPOSITORY_DIRECTORY, 'scripts/build_demo_scene.py'),
-    shading_type: shadingType,
-  });
+  return blender.runPython(
+    `
+    import runpy
+    runpy.run_path(script_path)["build_scene"](shading_type)
+    with bpy.context.temp_override(window=bpy.context.window_manager.windows[0]):
+        bpy.ops.wm.redraw_timer(type="DRAW_WIN_SWAP", iterations=1)
+    `,
+    {
+      script_path: path.join(REPOSITORY_DIRECTORY, 'scripts/build_demo_scene.py'),
+      shading_type: shadingType,
+    },
+  );
 }
 
 /** Opens Tracking in landscape, after pressing Allow in Blender. */

@@ -8,11 +8,12 @@ export function pressButton(page: Page, name: string | RegExp) {
 }
 
 /** Goes through Preflight to Tracking, with a saved computer. */
-export async function openTracking(app: AppDriver, page: Page, options?: Parameters<AppDriver['open']>[0]) {
+export async function openLiveTracking(app: AppDriver, page: Page, options?: Parameters<AppDriver['open']>[0]) {
   await app.open({ files: createStoredFiles([createStoredProfile()]), ...options });
   await pressButton(page, /^Studio PC/);
   await expect(page.getByText(/Answered on port/)).toBeVisible();
   await pressButton(page, 'Continue');
+  await waitForBlenderPreview(page);
 }
 
 export function waitForBlenderPreview(page: Page) {

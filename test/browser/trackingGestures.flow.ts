@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { AppDriver } from './appDriver';
 import { expect, test } from './fixtures';
-import { openTracking, pressButton, waitForBlenderPreview } from './trackingActions';
+import { openLiveTracking, pressButton } from './trackingActions';
 
 const DRAG_STEP_COUNT = 10;
 
@@ -33,10 +33,7 @@ function getCameraView(app: AppDriver) {
 
 test.use({ hasTouch: true });
 
-test.beforeEach(async ({ app, page }) => {
-  await openTracking(app, page, { layout: 'landscape' });
-  await waitForBlenderPreview(page);
-});
+test.beforeEach(({ app, page }) => openLiveTracking(app, page, { layout: 'landscape' }));
 
 test('two thumbs dolly and pedestal at the same time', async ({ app, page }) => {
   await page.getByRole('switch', { name: 'Move' }).click();

@@ -3,12 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLandscape } from '@/components/useIsLandscape';
 import { useStores } from '@/shell/appContext';
 import { colors } from '@/theme';
 
 import { LandscapeControls } from './layout/LandscapeControls';
 import { PortraitControls } from './layout/PortraitControls';
-import { useTrackingLayout } from './layout/trackingLayout';
 import { OverlayContext, OverlayState } from './overlayState';
 import { CameraPicker } from './panels/CameraPicker';
 import { PanelBackdrop } from './panels/PanelBackdrop';
@@ -25,7 +25,7 @@ function useScreenLifecycle(): void {
 
 export const TrackingScreen = observer(function TrackingScreen() {
   const stores = useStores();
-  const { isLandscape } = useTrackingLayout();
+  const isLandscape = useIsLandscape();
   const [overlays] = useState(() => new OverlayState());
   useScreenLifecycle();
 

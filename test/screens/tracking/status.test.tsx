@@ -47,7 +47,7 @@ test.each([
   ['insufficientFeatures', 'Tracking limited: low light or featureless surface'],
   ['excessiveMotion', 'Tracking limited: moving too fast'],
   ['initializing', 'Starting tracking: move the phone slowly'],
-  ['relocalizing', 'Resuming tracking: point where you left off'],
+  ['relocalizing', 'Resuming tracking: look around slowly'],
 ])('explains tracking that is limited by %s', async (limitedReason, diagnostic) => {
   const app = await renderTracking();
 

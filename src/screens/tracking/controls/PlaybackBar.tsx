@@ -8,15 +8,15 @@ import { Button } from '@/components/Button';
 import { Glass } from '@/components/Glass';
 import { IconButton } from '@/components/IconButton';
 import { Slider } from '@/components/Slider';
+import { useIsLandscape } from '@/components/useIsLandscape';
 import { useStores } from '@/shell/appContext';
 import { spacing } from '@/theme';
 
-import { useTrackingLayout } from '../layout/trackingLayout';
 import { OverlayText } from '../OverlayText';
 
 export const PlaybackBar = observer(function PlaybackBar() {
   const { connection, playback } = useStores();
-  const { isLandscape } = useTrackingLayout();
+  const isLandscape = useIsLandscape();
   if (!connection.playback) return null;
 
   const { paused, startFrame, endFrame } = connection.playback;

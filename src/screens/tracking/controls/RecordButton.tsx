@@ -34,12 +34,9 @@ export const RecordButton = observer(function RecordButton() {
         style={styles.button}
       >
         <View style={styles.ring} />
-        {phase === 'saving' ? (
-          <ActivityIndicator color={colors.text} />
-        ) : (
-          <Animated.View style={[styles.symbol, canStop && styles.stopSymbol, transitionStyle]} />
-        )}
+        {phase !== 'saving' && <Animated.View style={[styles.symbol, canStop && styles.stopSymbol, transitionStyle]} />}
       </Touchable>
+      {phase === 'saving' && <ActivityIndicator aria-hidden color={colors.text} style={styles.spinner} />}
     </Glass>
   );
 });
@@ -47,6 +44,7 @@ export const RecordButton = observer(function RecordButton() {
 const styles = StyleSheet.create({
   button: { width: DIAMETER, height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', inset: 0, borderWidth: 3.5, borderRadius: DIAMETER / 2, borderColor: colors.text },
+  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   symbol: {
     width: SYMBOL_DIAMETER,
     height: SYMBOL_DIAMETER,

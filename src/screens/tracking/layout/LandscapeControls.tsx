@@ -71,6 +71,9 @@ function PlaybackControls() {
         <Timecode />
         <Banner />
       </Group>
+      <Group style={styles.row}>
+        <LinkStatus />
+      </Group>
       <PlaybackBar />
     </>
   );

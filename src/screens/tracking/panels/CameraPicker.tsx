@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { useIsLandscape } from '@/components/useIsLandscape';
 import { useStores } from '@/shell/appContext';
 import { spacing } from '@/theme';
 
 import { getCameraPickerDisabledReason } from '../disabledReasons';
-import { useTrackingLayout } from '../layout/trackingLayout';
 import { Panel } from './Panel';
 import { Note } from './SettingFields';
 
@@ -17,7 +17,7 @@ import { Note } from './SettingFields';
 export const CameraPicker = observer(function CameraPicker() {
   const stores = useStores();
   const { cameras, connection } = stores;
-  const { isLandscape } = useTrackingLayout();
+  const isLandscape = useIsLandscape();
   const disabledReason = getCameraPickerDisabledReason(stores);
   return (
     <Panel title="Cameras">

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { PRESET_IDS, PRESETS } from '@/motion/presets';
+import { useIsLandscape } from '@/components/useIsLandscape';
 import { useStores } from '@/shell/appContext';
 import { spacing } from '@/theme';
 
-import { useTrackingLayout } from '../layout/trackingLayout';
 import { OverlayText } from '../OverlayText';
 import { MotionSlider } from './MotionSlider';
 import { Note, SettingSwitch } from './SettingFields';
@@ -30,7 +30,7 @@ const PresetChips = observer(function PresetChips() {
 
 export const MotionTab = observer(function MotionTab() {
   const { description } = useStores().settings.preset;
-  return useTrackingLayout().isLandscape ? (
+  return useIsLandscape() ? (
     <>
       <View style={styles.presetRow}>
         <View style={[styles.chips, styles.landscapeChips]}>

@@ -3,10 +3,9 @@ import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useIsLandscape } from '@/components/useIsLandscape';
 import { useStores } from '@/shell/appContext';
 import { colors, sizes, spacing } from '@/theme';
-
-import { useTrackingLayout } from '../layout/trackingLayout';
 
 const MAX_FONT_SCALE = 1.5;
 
@@ -35,8 +34,8 @@ export function Note({ children }: PropsWithChildren) {
 }
 
 /** Equal columns in landscape, and a stack in portrait. */
-export const Columns = observer(function Columns({ children }: PropsWithChildren) {
-  const { isLandscape } = useTrackingLayout();
+export function Columns({ children }: PropsWithChildren) {
+  const isLandscape = useIsLandscape();
   return (
     <View style={[styles.stack, isLandscape && styles.columns]}>
       {Children.map(children, (child) => (
@@ -44,7 +43,7 @@ export const Columns = observer(function Columns({ children }: PropsWithChildren
       ))}
     </View>
   );
-});
+}
 
 interface FieldProps extends PropsWithChildren {
   label: string;

@@ -20,6 +20,7 @@ import { spacing } from '@/theme';
 import { Capsule } from '../Capsule';
 import { useOverlays } from '../overlayState';
 import { OverlayText } from '../OverlayText';
+import { Countdown } from './Countdown';
 import { PHONE_CAMERA_CAUSES } from './statusMessages';
 
 interface Instruction {
@@ -37,7 +38,7 @@ const INSTRUCTIONS: Partial<Record<ConnectionIssue | ControlBlocker, Instruction
   approvalDenied: {
     icon: ShieldX,
     title: 'Blender denied this phone',
-    message: 'To connect, scan the code in the add-on’s panel.',
+    message: 'You can still allow it in the add-on’s panel.',
   },
   busy: { icon: Users, title: 'Another phone has the camera', message: 'This one takes over when it leaves.' },
   paused: { icon: CirclePause, title: 'Paused in Blender', message: 'Press Resume in the add-on’s panel.' },
@@ -59,10 +60,12 @@ function PhoneCameraLabel({ cause }: { cause: string | null }) {
   );
 }
 
-/** What the operator must do before the phone can move the camera, else why the picture is not Blender's. */
+/** Under the timecode: the countdown, or what the operator must do next, and why the picture is not Blender's. */
 export const Banner = observer(function Banner() {
-  const { cameras, connection, control, preview } = useStores();
+  const { cameras, connection, control, preview, recording } = useStores();
   const { openCameraPicker } = useOverlays();
+  if (recording.phase === 'countdown') return <Countdown />;
+
   const problem = connection.issue ?? control.blocker;
   const instruction = problem && INSTRUCTIONS[problem];
   const { phoneCameraReason } = preview;

@@ -9,7 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { useServices, useStores } from '@/shell/appContext';
 import type { Stores } from '@/stores/loadStores';
 import { colors, spacing } from '@/theme';
@@ -30,11 +31,11 @@ export const BlockingCard = observer(function BlockingCard({ reason }: { reason:
   const { system } = useServices();
   const { tracker } = useStores();
   const insets = useSafeAreaInsets();
-  const { actionLabel, onAction, ...explanation } = {
+  const { icon, title, message, actionLabel, onAction } = {
     undetermined: {
       icon: Camera,
       title: 'Track with the camera',
-      message: 'The phone finds its position by looking at the room. What it sees is never saved or sent.',
+      message: 'The phone finds its position by looking at the room. No picture is saved or sent.',
       actionLabel: 'Continue',
       onAction: () => void tracker.requestCameraPermission(),
     },
@@ -66,7 +67,15 @@ export const BlockingCard = observer(function BlockingCard({ reason }: { reason:
     <View style={styles.screen}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, safeAreaStyle]}>
         <Card style={styles.card}>
-          <EmptyState {...explanation} />
+          <View style={styles.explanation}>
+            <Icon icon={icon} size={44} />
+            <Text role="heading" variant="title" centered>
+              {title}
+            </Text>
+            <Text variant="subheadline" color="textSecondary" centered>
+              {message}
+            </Text>
+          </View>
           <Button large label={actionLabel} variant="primary" onPress={onAction} />
         </Card>
       </ScrollView>
@@ -82,6 +91,7 @@ export const BlockingCard = observer(function BlockingCard({ reason }: { reason:
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
-  card: { width: '100%', maxWidth: 400, gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  card: { width: '100%', maxWidth: 400, gap: spacing.xl, padding: spacing.xl },
+  explanation: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
   close: { position: 'absolute' },
 });

@@ -30,7 +30,7 @@ export const LinkStatus = observer(function LinkStatus() {
   const content = (
     <Capsule>
       <View style={[styles.dot, { backgroundColor: dotColor }]} />
-      <View style={[styles.lines, !statistics && styles.singleLine]}>
+      <View style={[styles.lines, !statistics && styles.wrappingLine]}>
         <View style={styles.singleLine}>
           <OverlayText variant="footnote" style={styles.state}>
             {state.label}
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.capsule },
   lines: { flexShrink: 1 },
   singleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrappingLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   state: { fontWeight: '600' },
   diagnostic: { flexShrink: 1, fontWeight: '400' },
 });

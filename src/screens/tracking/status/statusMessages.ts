@@ -23,7 +23,7 @@ const LIMITED_TRACKING_DIAGNOSTICS: Record<LimitedTrackingReason, string> = {
   insufficientFeatures: 'Tracking limited: low light or featureless surface',
   excessiveMotion: 'Tracking limited: moving too fast',
   initializing: 'Starting tracking: move the phone slowly',
-  relocalizing: 'Resuming tracking: point where you left off',
+  relocalizing: 'Resuming tracking: look around slowly',
   unknown: 'Tracking limited',
 };
 
@@ -39,11 +39,12 @@ export const PHONE_CAMERA_CAUSES: Record<PhoneCameraReason, string | null> = {
   waitingForFrame: 'Waiting for Blender’s picture',
 };
 
-export function describeState({ state, issue }: ConnectionStore): StateDescription {
+export function describeState({ state, issue, playback }: ConnectionStore): StateDescription {
   if (issue === 'approvalRequired') return { label: 'Waiting for approval', color: 'warning' };
   if (issue === 'approvalDenied') return { label: 'Denied', color: 'danger' };
   if (issue === 'busy') return { label: 'Busy', color: 'warning' };
-  return LINK_STATES[issue === 'wifiOff' ? 'idle' : state.status];
+  if (issue === 'wifiOff') return LINK_STATES.idle;
+  return playback ? { label: 'Playback', color: 'success' } : LINK_STATES[state.status];
 }
 
 /** Returns transport, latency and packet rate. */

@@ -10,7 +10,6 @@ import { fitRect, useTrackingLayout } from '../layout/trackingLayout';
 import { useOverlays } from '../overlayState';
 import { useTransitionStyle } from '../useTransitionStyle';
 import { BlenderFrame } from './BlenderFrame';
-import { Countdown } from './Countdown';
 import { FocusSurface } from './FocusSurface';
 import { Guides } from './Guides';
 import { Horizon } from './Horizon';
@@ -58,7 +57,6 @@ export const Viewfinder = observer(function Viewfinder() {
         {recording.phase === 'recording' && <View style={[styles.recordingBorder, { borderRadius }]} />}
       </View>
       <FocusSurface width={width} height={height} />
-      <View style={styles.overlay}>{recording.phase === 'countdown' && <Countdown />}</View>
     </Animated.View>
   );
 });

@@ -6,8 +6,9 @@ import { useStores } from '@/shell/appContext';
 
 import { OverlayText } from '../OverlayText';
 
-const DIAMETER = 132;
+const DIAMETER = 76;
 
+/** It is above the middle of the picture, where the operator is framing the start of the shot. */
 export const Countdown = observer(function Countdown() {
   const { countdownSeconds } = useStores().recording;
   return (
@@ -18,7 +19,7 @@ export const Countdown = observer(function Countdown() {
       radius={DIAMETER / 2}
       style={styles.circle}
     >
-      <OverlayText variant="timecode" tabular style={styles.digit}>
+      <OverlayText variant="timecode" color="accent" tabular style={styles.digit}>
         {countdownSeconds}
       </OverlayText>
     </Glass>
@@ -27,5 +28,5 @@ export const Countdown = observer(function Countdown() {
 
 const styles = StyleSheet.create({
   circle: { width: DIAMETER, height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
-  digit: { fontSize: 72, lineHeight: 86 },
+  digit: { fontSize: 48, lineHeight: 58 },
 });

@@ -38,9 +38,9 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
+  container: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.md },
   iconContainer: { gap: spacing.xl, paddingTop: 2 * spacing.xxl },
-  landscape: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
+  landscape: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl, paddingVertical: 0 },
   iconCircle: { padding: spacing.xl, borderRadius: radii.capsule, backgroundColor: colors.border },
   text: { flexShrink: 1, maxWidth: 330, gap: spacing.xs },
 });

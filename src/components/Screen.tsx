@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,7 +26,7 @@ export function useScreenScrollProps() {
   } satisfies ScrollViewProps;
 }
 
-function Footer({ hasDivider, children }: PropsWithChildren<{ hasDivider: boolean }>) {
+function Footer({ children }: PropsWithChildren) {
   const isLandscape = useIsLandscape();
   const { bottom } = useSafeAreaInsets();
   const paddingHorizontal = useHorizontalMargin();
@@ -34,7 +34,6 @@ function Footer({ hasDivider, children }: PropsWithChildren<{ hasDivider: boolea
     <View
       style={[
         styles.footer,
-        hasDivider && styles.divider,
         isLandscape && styles.landscapeFooter,
         { paddingHorizontal, paddingBottom: Math.max(bottom, spacing.md) },
       ]}
@@ -51,18 +50,12 @@ interface ScreenProps extends PropsWithChildren {
 
 export function Screen({ footer, children }: ScreenProps) {
   const scrollProps = useScreenScrollProps();
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
   return (
     <>
-      <ScrollView
-        {...scrollProps}
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
-      >
+      <ScrollView {...scrollProps}>
         <View style={styles.content}>{children}</View>
       </ScrollView>
-      {footer && <Footer hasDivider={contentHeight > viewportHeight}>{footer}</Footer>}
+      {footer && <Footer>{footer}</Footer>}
     </>
   );
 }
@@ -73,8 +66,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: 'transparent',
+    borderTopColor: colors.border,
   },
-  divider: { borderTopColor: colors.border },
   landscapeFooter: { flexDirection: 'row-reverse' },
 });

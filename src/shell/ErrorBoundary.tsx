@@ -20,7 +20,7 @@ function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
         <EmptyState
           icon={TriangleAlert}
           title="Something went wrong"
-          message="Your computers, settings and takes are still saved."
+          message="Your computers and takes are still saved."
         />
         <Card style={styles.details}>
           <Text variant="footnote" color="textSecondary" selectable>
@@ -44,5 +44,5 @@ export function ErrorBoundary(props: ErrorBoundaryProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
-  details: { padding: spacing.lg },
+  details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.lg },
 });

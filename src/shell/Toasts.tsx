@@ -46,7 +46,7 @@ function useToastPosition(): ViewStyle {
         marginTop: top + TRACKING_TOP_BAR_HEIGHTS[width > height ? 'landscape' : 'portrait'],
         maxWidth: TRACKING_MAX_WIDTH,
       }
-    : { marginTop: top + NAVIGATION_BAR_HEIGHT, width: width - 2 * horizontalMargin };
+    : { marginTop: top + NAVIGATION_BAR_HEIGHT, width: width - 2 * (horizontalMargin - spacing.sm) };
 }
 
 function NoticeToast({ props: notice, isVisible, hide }: ToastConfigParams<Notice>) {

@@ -77,6 +77,14 @@ test('failed takes', async ({ app, page }) => {
   await app.captureState('takes-failed');
 });
 
+test('a take that Blender has not saved', async ({ app, page }) => {
+  await openTakes(app, page, [createTake(1, { status: 'failed', failureReason: 'timeout', stopPending: true })]);
+  await app.runInSimulator(({ addon }) => addon.ignoreNextCommand('rec'));
+  await connectComputer(page);
+  await waitForText(page, 'Failed: no answer');
+  await app.captureState('takes-unsaved');
+});
+
 test('takes from elsewhere', async ({ app, page }) => {
   await openTakes(app, page, [
     createTake(2, { name: LONG_NAME, fileName: 'sequence_040_shot_0120_layout_camera_blocking_v017.blend' }),

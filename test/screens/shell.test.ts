@@ -81,6 +81,17 @@ describe('a storage issue', () => {
   });
 });
 
+test('turning on Reduce Transparency removes the material from every glass control', async () => {
+  const { services } = await renderApp({ route: '/tracking' });
+  const countMaterials = () => screen.container.queryAll(({ type }) => /Glass|Blur/.test(type)).length;
+  const initialCount = countMaterials();
+
+  await runAction(() => services.accessibility.setPreferences({ reduceTransparency: true }));
+
+  expect(initialCount).toBeGreaterThan(0);
+  expect(countMaterials()).toBe(0);
+});
+
 test('an unknown route leads back to Connections', async () => {
   const { getPathname } = await renderApp({ route: '/unknown' });
 

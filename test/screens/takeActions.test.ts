@@ -100,6 +100,18 @@ test.each([
   expect(screen.getByText('Baked')).toBeVisible();
 });
 
+test('Save to Blender completes a take whose stop command timed out', async () => {
+  const takes = [createStoredTake(1, { status: 'failed', failureReason: 'disconnected', stopPending: true })];
+  const { addon } = await renderTakes({ takes, isConnected: false });
+  addon.ignoreNextCommand('rec');
+  await pressButton('Connect to Studio PC');
+  await advanceTime(COMMAND_TIMEOUT_MS);
+
+  await pressButton('Save to Blender');
+
+  expect(screen.getByRole('button', { name: 'Play' })).toBeEnabled();
+});
+
 describe('Rename', () => {
   async function renameTake(name: string) {
     await pressButton('Rename');

@@ -23,10 +23,10 @@ function ScanHints() {
   const { system } = useServices();
   return (
     <Card elevated>
-      <ListRow icon={Play} title="Start the add-on" detail="In Blender’s Phone Camera panel" />
-      <ListRow icon={Wifi} title="Join the same Wi-Fi" detail="Not a guest network, and no VPN" />
+      <ListRow icon={Play} title="Press Start Server" detail="In Blender’s Phone Camera panel" />
+      <ListRow icon={Wifi} title="Join the same Wi-Fi" detail="No guest network, VPN or USB cable" />
       <Touchable accessibilityLabel="Allow Local Network in Settings" onPress={() => system.openAppSettings()}>
-        <ListRow icon={Network} title="Allow Local Network" detail="For this app, in Settings" chevron />
+        <ListRow icon={Network} title="Allow Local Network" detail="When iOS asks, or in Settings" chevron />
       </Touchable>
     </Card>
   );
@@ -55,7 +55,7 @@ export const DetectScreen = observer(function DetectScreen() {
       {!isScanning && (
         <Button label="Scan Again" variant={hasResults ? 'secondary' : 'primary'} large onPress={restartScan} />
       )}
-      {!hasResults && <Button label="Enter address" large onPress={() => resetStack('profile')} />}
+      {(isScanning || !hasResults) && <Button label="Enter address" large onPress={() => resetStack('profile')} />}
     </>
   );
   return (

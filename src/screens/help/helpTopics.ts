@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import AppWindowMac from 'lucide-react-native/icons/app-window-mac';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
+import Cable from 'lucide-react-native/icons/cable';
 import Camera from 'lucide-react-native/icons/camera';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -89,6 +91,11 @@ const TROUBLESHOOTING_SECTIONS: HelpSection[] = [
           'Turn on Personal Hotspot, join it from the computer, then scan the code again or enter the new address.',
       },
       {
+        icon: Cable,
+        title: 'USB cable',
+        detail: 'Unplug the phone from the computer. A cable can hide the phone’s Wi-Fi address from Detect.',
+      },
+      {
         icon: Network,
         title: 'Local Network access',
         detail: 'Turn it on for this app in Settings › Privacy & Security › Local Network.',
@@ -112,6 +119,11 @@ const TROUBLESHOOTING_SECTIONS: HelpSection[] = [
         icon: Gauge,
         title: 'The picture stutters',
         detail: 'Use 5 GHz Wi-Fi, lower the preview quality in Settings, or switch the viewport to Solid shading.',
+      },
+      {
+        icon: AppWindowMac,
+        title: 'Blender lags on a Mac',
+        detail: 'Keep its window visible. macOS slows down apps that are hidden.',
       },
     ],
   },

@@ -51,7 +51,7 @@ const PairingPrompt = observer(function PairingPrompt({ request }: { request: Pa
     <Screen footer={footer}>
       <EmptyState
         title="Pair with this computer?"
-        message="The camera in its Blender scene will follow this phone. Pair only if you just scanned its code."
+        message="Blender’s camera will follow this phone. Continue only if you just scanned its code."
       >
         <PairingIllustration />
       </EmptyState>

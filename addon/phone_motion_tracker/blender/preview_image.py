@@ -88,4 +88,7 @@ def encode_jpeg(rgb_pixels: NDArray[np.uint8], temporary_path: Path) -> bytes:
     output = OpenImageIO.ImageOutput.create(str(temporary_path))
     if not (output.open(str(temporary_path), spec) and output.write_image(rgb_pixels) and output.close()):
         raise OSError(f"cannot write {temporary_path}: {output.geterror()}")
-    return temporary_path.read_bytes()
+    jpeg = temporary_path.read_bytes()
+    # Overwriting the file for the next frame would make ext4 flush it to disk.
+    temporary_path.unlink()
+    return jpeg

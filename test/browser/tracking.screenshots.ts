@@ -1,19 +1,26 @@
 import type { Page } from '@playwright/test';
 
 import type { FaultName } from '../../dev/faults';
-import type { AppDriver } from './appDriver';
-import { test } from './fixtures';
+import { test as appTest } from './fixtures';
 import { waitForText } from './listActions';
-import { openTracking, pressButton, tapPreview, waitForBlenderPreview } from './trackingActions';
+import { openLiveTracking, pressButton, tapPreview } from './trackingActions';
 
-function captureState(app: AppDriver, name: string) {
-  return app.captureState(`tracking-${name}`, ['portrait', 'landscape']);
-}
+/** After the phone is turned, the camera eases back to level, and then the preview is drawn. */
+const ROTATION_DURATION_MS = 1500;
 
-async function openLiveTracking(app: AppDriver, page: Page) {
-  await openTracking(app, page);
-  await waitForBlenderPreview(page);
-}
+const test = appTest.extend<{ captureState: (name: string) => Promise<void> }>({
+  captureState: ({ app, page }, runTest) =>
+    runTest(async (name) => {
+      const { width, height } = page.viewportSize();
+      await app.captureState(`tracking-${name}`, [width > height ? 'landscape' : 'portrait']);
+      await page.setViewportSize({ width: height, height: width });
+      await page.waitForTimeout(ROTATION_DURATION_MS);
+      await app.captureState(`tracking-${name}`, [width > height ? 'portrait' : 'landscape']);
+    }),
+});
+
+// Fast Refresh would draw its badge over the app whenever a file in the repository changes.
+test.beforeEach(({ page }) => page.routeWebSocket(/localhost:\d+\/(hot|message)/, () => {}));
 
 /** Keeps a state that a timeout would end on screen, by ignoring each later timeout of 1 s or more. */
 function suspendTimeouts(page: Page) {
@@ -50,159 +57,175 @@ const FAULT_STATES: Record<string, [FaultName, string, string][]> = {
 };
 
 for (const [title, states] of Object.entries(FAULT_STATES)) {
-  test(title, async ({ app, page }) => {
+  test(title, async ({ app, page, captureState }) => {
     await openLiveTracking(app, page);
     for (const [fault, text, name] of states) {
       await app.setFault(fault);
       await waitForText(page, text);
-      await captureState(app, name);
+      await captureState(name);
       await app.setFault(fault, false);
     }
   });
 }
 
-test('live controls', async ({ app, page }) => {
+test('live controls', async ({ app, page, captureState }) => {
   await openLiveTracking(app, page);
-  await captureState(app, 'live');
+  await captureState('live');
   for (const dial of ['Focus', 'Iris', 'Lens']) {
     await pressButton(page, new RegExp(`^${dial},`));
-    await captureState(app, `dial-${dial.toLowerCase()}`);
+    await captureState(`dial-${dial.toLowerCase()}`);
   }
   await pressButton(page, /^Lens,/);
   await page.getByRole('switch', { name: 'Move' }).click();
   await app.runInSimulator(({ motion }) => void Object.assign(motion, { rollDegrees: 4, tiltDegrees: 3 }));
-  await captureState(app, 'joysticks');
+  await captureState('joysticks');
 });
 
-test('picture formats', async ({ app, page }) => {
+test('picture formats', async ({ app, page, captureState }) => {
   await openLiveTracking(app, page);
   await app.setFault('Vertical render');
   await page.getByRole('switch', { name: 'Rotation Only' }).click();
   await app.runInSimulator(({ addon }) => addon.updateScene({ cameraName: 'Shot 042 crane over the courtyard' }));
-  await captureState(app, 'vertical-render');
+  await captureState('vertical-render');
   await app.setFault('Reduce Transparency');
   await pressButton(page, 'Show phone camera');
-  await captureState(app, 'phone-camera-reduce-transparency');
+  await captureState('phone-camera-reduce-transparency');
+});
+
+test('a linked camera', async ({ app, page, captureState }) => {
+  await openLiveTracking(app, page);
+  await app.runInSimulator(({ addon }) => addon.updateScene({ cameraIssue: 'not_editable' }));
+  await waitForText(page, 'linked from another file');
+  await captureState('linked-camera');
 });
 
 test('the other landscape', async ({ app, page }) => {
-  await openTracking(app, page, { layout: 'landscape' });
+  await openLiveTracking(app, page, { layout: 'landscape' });
   await app.runInSimulator(({ services }) => services.display.rotateDevice('landscape-left'));
-  await waitForBlenderPreview(page);
+  await page.waitForTimeout(ROTATION_DURATION_MS);
   await page.getByRole('switch', { name: 'Hold' }).hover();
   await page.mouse.down();
   await app.captureState('tracking-landscape-left-hold', ['landscape']);
 });
 
-test('panels', async ({ app, page }) => {
+test('panels', async ({ app, page, captureState }) => {
   await openLiveTracking(app, page);
   await pressButton(page, /^Camera,/);
-  await captureState(app, 'cameras');
+  await captureState('cameras');
   await pressButton(page, 'Close Cameras');
   await pressButton(page, 'Settings');
   await page.getByRole('slider', { name: 'Smoothing' }).click({ position: { x: 100, y: 42 } });
   await waitForText(page, 'Handheld (modified)');
   for (const tab of ['Motion', 'Lens', 'Recording']) {
     await page.getByRole('radio', { name: tab }).click();
-    await captureState(app, `settings-${tab.toLowerCase()}`);
+    await captureState(`settings-${tab.toLowerCase()}`);
   }
   await page.getByRole('radio', { name: 'Guides' }).click();
   for (const guide of ['Thirds', 'Safe Areas', '2.39']) await pressButton(page, guide);
-  await captureState(app, 'settings-guides');
+  await captureState('settings-guides');
   await pressButton(page, 'Close Settings');
-  await captureState(app, 'guides');
+  await captureState('guides');
 });
 
-test('focus reticle', async ({ app, page }) => {
+test('focus reticle', async ({ app, page, captureState }) => {
   await openLiveTracking(app, page);
   await suspendTimeouts(page);
   await tapPreview(page);
   await waitForText(page, '5.0 m');
-  await captureState(app, 'focused');
+  await captureState('focused');
   await app.setFault('Nothing to focus on');
   await tapPreview(page);
   await waitForText(page, 'Nothing there');
-  await captureState(app, 'nothing-to-focus');
+  await captureState('nothing-to-focus');
 });
 
-test('a take', async ({ app, page }) => {
+test('playback', async ({ app, page, captureState }) => {
   await openLiveTracking(app, page);
   await pressButton(page, 'Record');
-  await captureState(app, 'recording');
+  await waitForText(page, /^00:00:(?!0[0-2])/);
   await pressButton(page, 'Stop recording');
   await waitForText(page, 'Take 1 saved');
   await pressButton(page, 'Takes');
   await pressButton(page, 'Play');
   await waitForText(page, 'Back to Live');
-  await captureState(app, 'playback');
+  await captureState('playback');
 });
 
-test('saving', async ({ app, page }) => {
+test('saving', async ({ app, page, captureState }) => {
   await openLiveTracking(app, page);
   await pressButton(page, 'Record');
   await waitForText(page, /^00:00:(?!00)/);
   await suspendTimeouts(page);
   await app.runInSimulator(({ addon }) => addon.ignoreNextCommand('rec'));
   await pressButton(page, 'Stop recording');
-  await captureState(app, 'saving');
+  await captureState('saving');
 });
 
-test('countdown', async ({ app, page }) => {
-  await openLiveTracking(app, page);
-  await pressButton(page, /^FPS,/);
-  await page.getByRole('switch', { name: 'Countdown' }).click();
-  await pressButton(page, 'Close Settings');
-  await suspendTimeouts(page);
-  await pressButton(page, 'Record');
-  await captureState(app, 'countdown');
-});
+// The orientation is locked from the countdown to the end of the take.
+for (const layout of ['portrait', 'landscape'] as const) {
+  test(`recording in ${layout}`, async ({ app, page }) => {
+    await openLiveTracking(app, page, { layout });
+    await pressButton(page, 'Record');
+    await app.captureState('tracking-recording', [layout]);
+  });
 
-test('a failed take', async ({ app, page }) => {
+  test(`countdown in ${layout}`, async ({ app, page }) => {
+    await openLiveTracking(app, page, { layout });
+    await pressButton(page, /^FPS,/);
+    await page.getByRole('switch', { name: 'Countdown' }).click();
+    await pressButton(page, 'Close Settings');
+    await suspendTimeouts(page);
+    await pressButton(page, 'Record');
+    await app.captureState('tracking-countdown', [layout]);
+  });
+}
+
+test('a failed take', async ({ app, page, captureState }) => {
   await openLiveTracking(app, page);
   await pressButton(page, 'Record');
   await suspendTimeouts(page);
   await app.setFault('Add-on stopped');
   await waitForText(page, 'Add-on closed connection');
-  await captureState(app, 'reconnecting-take-failed');
+  await captureState('reconnecting-take-failed');
 });
 
-test('back from the background', async ({ app, page }) => {
+test('back from the background', async ({ app, page, captureState }) => {
   await openLiveTracking(app, page);
   await suspendTimeouts(page);
   for (const fault of ['In background', 'Relocalizing', 'Not responding'] as const) await app.setFault(fault);
   await app.setFault('In background', false);
   await waitForText(page, 'Connecting');
-  await captureState(app, 'connecting-after-background');
+  await captureState('connecting-after-background');
 });
 
-test('approval', async ({ app, page }) => {
+test('approval', async ({ app, page, captureState }) => {
   await openLiveTracking(app, page);
   await app.setFault('Waiting for approval');
   await waitForText(page, 'Press Allow');
-  await captureState(app, 'waiting-for-approval');
+  await captureState('waiting-for-approval');
   await app.runInSimulator(({ addon }) => addon.denyDevice());
   await waitForText(page, 'Blender denied');
-  await captureState(app, 'denied');
+  await captureState('denied');
 });
 
-test('blocking cards', async ({ app, page }) => {
+test('blocking cards', async ({ app, page, captureState }) => {
   await app.open({ route: '/tracking', faults: ['Camera not asked'] });
   await waitForText(page, 'Track with the camera');
-  await captureState(app, 'camera-not-asked');
+  await captureState('camera-not-asked');
   await pressButton(page, 'Continue');
   await waitForText(page, 'Offline');
-  await captureState(app, 'offline');
+  await captureState('offline');
   await app.runInSimulator((simulator) => simulator.failTrackingSession());
-  await captureState(app, 'session-failed');
+  await captureState('session-failed');
 });
 
 for (const [fault, text, name] of [
   ['Camera denied', 'Camera access is off', 'camera-denied'],
   ['AR unsupported', 'can’t track', 'ar-unsupported'],
 ] as const) {
-  test(fault, async ({ app, page }) => {
+  test(fault, async ({ app, page, captureState }) => {
     await app.open({ route: '/tracking', faults: [fault] });
     await waitForText(page, text);
-    await captureState(app, name);
+    await captureState(name);
   });
 }

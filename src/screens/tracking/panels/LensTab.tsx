@@ -46,5 +46,5 @@ export const LensTab = observer(function LensTab() {
 });
 
 const styles = StyleSheet.create({
-  dial: { flexDirection: 'row', paddingHorizontal: spacing.md },
+  dial: { flexDirection: 'row', paddingHorizontal: spacing.md, paddingVertical: 0 },
 });

@@ -91,7 +91,7 @@ export const BlockingCard = observer(function BlockingCard({ reason }: { reason:
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
-  card: { width: '100%', maxWidth: 400, gap: spacing.xl, padding: spacing.xl },
+  card: { width: '100%', maxWidth: 400, gap: spacing.xl, paddingHorizontal: spacing.xl, paddingVertical: spacing.xl },
   explanation: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
   close: { position: 'absolute' },
 });

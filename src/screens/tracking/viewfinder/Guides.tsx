@@ -14,18 +14,24 @@ import {
   getUnmaskedRect,
 } from './guidePaths';
 
+interface GuideLineProps {
+  path: string;
+  lineWidth: number;
+  testID: string;
+}
+
 /** A light line on a dark one, so that it shows on any picture. */
-function GuideLine({ path, opacity, testID }: { path: string; opacity: number; testID: string }) {
+function GuideLine({ path, lineWidth, testID }: GuideLineProps) {
   return (
     <>
-      <Path d={path} fill="none" stroke={colors.canvas} strokeWidth={2.5} strokeOpacity={opacity / 3} />
-      <Path d={path} fill="none" stroke={colors.text} strokeWidth={1} strokeOpacity={opacity} testID={testID} />
+      <Path d={path} fill="none" stroke={colors.canvas} strokeWidth={2.5 * lineWidth} strokeOpacity={0.25} />
+      <Path d={path} fill="none" stroke={colors.text} strokeWidth={lineWidth} strokeOpacity={0.9} testID={testID} />
     </>
   );
 }
 
 /** The aspect mask, and the composition guides of the area that it leaves clear. */
-export const Guides = observer(function Guides({ width, height }: Size) {
+export const Guides = observer(function Guides({ width, height, lineWidth }: Size & { lineWidth: number }) {
   const { aspectMask, showThirds, showSafeAreas, showCenterMark } = useStores().settings.values;
   const frame = { x: 0, y: 0, width, height };
   const area = getUnmaskedRect(frame, aspectMask);
@@ -40,9 +46,9 @@ export const Guides = observer(function Guides({ width, height }: Size) {
           fillRule="evenodd"
         />
       )}
-      {showThirds && <GuideLine testID="thirds" path={createThirdsPath(area)} opacity={0.8} />}
-      {showSafeAreas && <GuideLine testID="safe-areas" path={createSafeAreasPath(area)} opacity={0.8} />}
-      {showCenterMark && <GuideLine testID="center-mark" path={createCenterMarkPath(area)} opacity={1} />}
+      {showThirds && <GuideLine testID="thirds" path={createThirdsPath(area)} lineWidth={lineWidth} />}
+      {showSafeAreas && <GuideLine testID="safe-areas" path={createSafeAreasPath(area)} lineWidth={lineWidth} />}
+      {showCenterMark && <GuideLine testID="center-mark" path={createCenterMarkPath(area)} lineWidth={lineWidth} />}
     </Svg>
   );
 });

@@ -52,7 +52,7 @@ export const Viewfinder = observer(function Viewfinder() {
     >
       {renderAspectRatio ? <BlenderFrame /> : <CameraView style={StyleSheet.absoluteFill} />}
       <View aria-hidden style={styles.overlay}>
-        <Guides width={width} height={height} />
+        <Guides width={width} height={height} lineWidth={width / displayedFrame.width} />
         {settings.values.showHorizon && poses.hasPose && !connection.playback && <Horizon />}
         {recording.phase === 'recording' && <View style={[styles.recordingBorder, { borderRadius }]} />}
       </View>

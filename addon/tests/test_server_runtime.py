@@ -18,6 +18,14 @@ class ServerLifecycleTest(RunningAddonTestCase):
     def test_an_approved_phone_moves_the_camera(self):
         self.assert_camera_follows_client(self.connect_controlling_client())
 
+    def test_polls_every_50_ms_while_idle(self):
+        self.assertEqual(server_runtime.poll_server(), 0.05)
+
+    def test_polls_every_4_ms_while_a_phone_has_control(self):
+        self.connect_controlling_client()
+
+        self.assertEqual(server_runtime.poll_server(), 0.004)
+
     def test_a_taken_port_is_named(self):
         operators.stop_server()
         for socket_type, taken_port in ((socket.SOCK_DGRAM, self.port), (socket.SOCK_STREAM, self.port + 1)):

@@ -21,6 +21,10 @@ from .sidebar import redraw_sidebars
 
 # Just below the 5 ms for which Blender's idle event loop sleeps, so that every iteration polls.
 POLL_INTERVAL_SECONDS = 0.004
+IDLE_POLL_INTERVAL_SECONDS = 0.05
+# A pose that arrives during Blender's sleep is delayed, and one that arrives during this wait is not. It is about as
+# long as that sleep, which halves the median latency and delays Blender's own input by at most this much.
+POSE_WAIT_SECONDS = 0.004
 PANEL_REFRESH_INTERVAL_SECONDS = 0.25
 
 _server: Server | None = None
@@ -71,6 +75,7 @@ def poll_server() -> float | None:
     """The timer function. Timers do not run in background mode, where a script calls this in a loop."""
     if _server is None:
         return None
+    _server.wait_for_pose(POSE_WAIT_SECONDS)
     _server.poll()
     # Blender unregisters a timer that raises.
     with _server.error_log:
@@ -78,7 +83,7 @@ def poll_server() -> float | None:
     if _panel_timer.restart_if_due(time.monotonic()):
         with _server.error_log:
             redraw_panel_on_change(_server)
-    return POLL_INTERVAL_SECONDS
+    return IDLE_POLL_INTERVAL_SECONDS if _server.is_idle() else POLL_INTERVAL_SECONDS
 
 
 def redraw_panel_on_change(server: Server) -> None:

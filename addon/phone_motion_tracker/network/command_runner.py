@@ -64,6 +64,9 @@ class CommandRunner:
         except Exception as error:
             self._send_error(request, error)
 
+    def has_running_jobs(self) -> bool:
+        return bool(self._jobs)
+
     def advance_jobs(self, now_seconds: float) -> None:
         for job in list(self._jobs):
             try:

@@ -1,5 +1,6 @@
 """Routes each received message to the part that handles it, or drops it."""
 
+import math
 import uuid
 
 from .access import AccessControl
@@ -33,6 +34,7 @@ class Dispatcher:
         now_seconds: float,
     ) -> None:
         self.pose_rate = RateCounter(now_seconds)
+        self.last_command_seconds = -math.inf
         self._message_rate = RateCounter(now_seconds)
         self._scene = scene
         self._access = access
@@ -104,4 +106,5 @@ class Dispatcher:
             case PreviewAck():
                 self._sessions.acknowledge_preview_frame(session, message.frame_id)
             case _:
+                self.last_command_seconds = self._now_seconds
                 self._commands.handle_request(Request(session, endpoint, envelope, message))

@@ -23,6 +23,10 @@ from .websocket_server import WebSocketServer
 DEFAULT_PORT = 9000
 # Bounds the rate of scene_state.
 MAINTENANCE_INTERVAL_SECONDS = 0.1
+# Reading the state takes milliseconds in a large scene.
+IDLE_PUBLISH_INTERVAL_SECONDS = 0.5
+# One command is usually followed by more.
+IDLE_DELAY_SECONDS = 1.0
 # The app pings every second.
 RESPONSE_TIMEOUT_SECONDS = 3.0
 
@@ -80,7 +84,22 @@ class Server:
             scene, self.access, self._sessions, hello_handler, self._commands, self.error_log, now_seconds
         )
         self._maintenance_timer = IntervalTimer(MAINTENANCE_INTERVAL_SECONDS)
+        self._idle_publish_timer = IntervalTimer(IDLE_PUBLISH_INTERVAL_SECONDS)
         self._last_poll_seconds = now_seconds
+
+    def is_idle(self) -> bool:
+        return (
+            self._sessions.control_owner is None
+            and self._sessions.preview_owner is None
+            and not self._commands.has_running_jobs()
+            and self._last_poll_seconds - self._dispatcher.last_command_seconds >= IDLE_DELAY_SECONDS
+        )
+
+    def wait_for_pose(self, timeout_seconds: float) -> None:
+        """Block until a datagram is ready, but only while the device that has control uses UDP."""
+        owner = self._sessions.control_owner
+        if owner is not None and owner.udp_endpoint is not None and not self._commands.has_running_jobs():
+            self._udp_server.wait_for_datagram(timeout_seconds)
 
     def poll(self) -> None:
         """Never raises. Each stage is guarded by itself, so that one that keeps failing does not starve the others."""
@@ -135,8 +154,9 @@ class Server:
             with self.error_log:
                 self.access.expire_requests(now_seconds)
                 self._sessions.expire_sessions(now_seconds)
-        with self.error_log:
-            self._publisher.publish_changes(now_seconds)
+        if not self.is_idle() or self._idle_publish_timer.restart_if_due(now_seconds):
+            with self.error_log:
+                self._publisher.publish_changes(now_seconds)
         with self.error_log:
             # Listing adapters is a blocking system call, which would delay a pose.
             if self._sessions.control_owner is None:

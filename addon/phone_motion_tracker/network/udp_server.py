@@ -1,6 +1,7 @@
 """A non-blocking UDP socket that is read by polling."""
 
 import errno
+import selectors
 import socket
 from collections.abc import Callable
 from contextlib import suppress
@@ -25,6 +26,11 @@ class UdpServer:
         except OSError:
             self._socket.close()
             raise
+        self._selector = selectors.DefaultSelector()
+        self._selector.register(self._socket, selectors.EVENT_READ)
+
+    def wait_for_datagram(self, timeout_seconds: float) -> None:
+        self._selector.select(timeout_seconds)
 
     def poll(self, on_message: Callable[["UdpEndpoint", bytes], None]) -> bool:
         """Deliver the waiting datagrams, and return whether none is left."""
@@ -47,6 +53,7 @@ class UdpServer:
             self._socket.sendto(text.encode(), (host, port))
 
     def close(self) -> None:
+        self._selector.close()
         self._socket.close()
 
 

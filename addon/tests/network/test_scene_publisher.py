@@ -25,13 +25,22 @@ class ScenePublisherTest(ServerTestCase):
         self.assertLess(first_state["revision"], second_state["revision"])
 
     def test_pushes_at_most_10_times_a_second(self):
-        client = self.connect_client(WebSocketClient)
+        client = self.connect_controlling_client(WebSocketClient)
 
         for frame in range(250):
             self.set_current_frame(frame)
             self.advance_time(0.004)
 
         self.assertIn(len(receive_states(client)), (9, 10))
+
+    def test_pushes_twice_a_second_while_idle(self):
+        client = self.connect_client(WebSocketClient)
+
+        for frame in range(110):
+            self.set_current_frame(frame)
+            self.advance_time(0.01)
+
+        self.assertEqual(len(receive_states(client)), 2)
 
     def test_repeats_every_second_over_udp(self):
         client = self.connect_client()

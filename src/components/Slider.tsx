@@ -1,12 +1,12 @@
 import NativeSlider from '@react-native-community/slider';
-import { StyleSheet, View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { clamp, round } from 'remeda';
 
 import { colors, sizes, spacing } from '@/theme';
 
+import { AdjustableView } from './AdjustableView';
 import { Text } from './Text';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_COUNT = 20;
 /** UISlider reports single-precision values, such as 0.30000001 for 0.3. */
 const VALUE_DECIMAL_COUNT = 4;
@@ -30,21 +30,13 @@ export function Slider({ label, value, valueText, min, max, step, onValueChange,
     onValueChange(clamp(round(newValue, VALUE_DECIMAL_COUNT), { min, max }));
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+  function adjustValue(isIncrement: boolean): void {
     const distance = step * Math.max(1, Math.round((max - min) / step / ACCESSIBILITY_STEP_COUNT));
-    changeValue(nativeEvent.actionName === 'increment' ? value + distance : value - distance);
+    changeValue(isIncrement ? value + distance : value - distance);
   }
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      accessibilityLabel={label}
-      aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
-      style={style}
-    >
+    <AdjustableView label={label} valueText={valueText} onAdjust={adjustValue} style={style}>
       {!trackOnly && (
         <View style={styles.header}>
           <Text variant="subheadline" maxFontSizeMultiplier={1.5} style={styles.label}>
@@ -68,7 +60,7 @@ export function Slider({ label, value, valueText, min, max, step, onValueChange,
         thumbTintColor={colors.text}
         style={styles.track}
       />
-    </View>
+    </AdjustableView>
   );
 }
 

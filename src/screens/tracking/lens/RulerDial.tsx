@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 
+import { AdjustableView } from '@/components/AdjustableView';
 import { useServices } from '@/shell/appContext';
 import { colors } from '@/theme';
 
@@ -16,8 +17,6 @@ import {
   type DialStops,
 } from './dialScale';
 import { POINTS_PER_STOP, Ruler } from './Ruler';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface RulerDialProps {
   label: string;
@@ -49,8 +48,8 @@ export function RulerDial({ label, stops, value, valueText, isActive = true, onC
     onChange(getValue(stops, newPosition));
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    selectStop(getNextStopIndex(position, nativeEvent.actionName === 'increment'));
+  function adjustValue(isIncrement: boolean): void {
+    selectStop(getNextStopIndex(position, isIncrement));
   }
 
   const panGesture = usePanGesture({
@@ -68,19 +67,16 @@ export function RulerDial({ label, stops, value, valueText, isActive = true, onC
 
   return (
     <GestureDetector gesture={useCompetingGestures(panGesture, tapGesture)}>
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        accessibilityLabel={label}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
+      <AdjustableView
+        label={label}
+        valueText={valueText}
+        onAdjust={adjustValue}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.dial}
       >
         <Ruler stops={stops} position={position} width={width} highlightsStop={isActive} />
         <View style={[styles.needle, { backgroundColor: isActive ? colors.accent : colors.text }]} />
-      </View>
+      </AdjustableView>
     </GestureDetector>
   );
 }

@@ -57,7 +57,7 @@ function checkSubnet({ network: { ipAddress }, profile, isAnswered, linkState }:
   };
 }
 
-function checkAddon({ linkState, latencyMs, profile, isLocalNetworkDenied }: PreflightInputs): CheckOutcome {
+function checkAddon({ linkState, latencyMs, network, profile, isLocalNetworkDenied }: PreflightInputs): CheckOutcome {
   if (linkState.status === 'live') {
     const latency = latencyMs === null ? '' : ` in ${Math.max(1, Math.round(latencyMs))} ms`;
     return { state: 'pass', message: `Answered on port ${profile.port}${latency}` };
@@ -79,6 +79,7 @@ function checkAddon({ linkState, latencyMs, profile, isLocalNetworkDenied }: Pre
     };
   }
   if (linkState.issue === null) return CHECKING;
+  if (!network.wifiConnected) return { state: 'fail', message: 'The add-on can’t be reached without Wi-Fi.' };
   return {
     state: 'fail',
     message: `No answer on port ${profile.port}. Press Start Server in Blender’s Phone Camera panel and check the firewall.`,

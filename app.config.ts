@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['./modules/ar-tracking/plugin/withArTracking.ts', arTrackingOptions],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: CANVAS_COLOR }],
   ],
 };

@@ -17,6 +17,9 @@ export const test = baseTest.extend<{ app: AppDriver }>({
       if (['error', 'warning'].includes(message.type())) consoleProblems.push(message.text());
     });
 
+    // Fast Refresh would draw its badge over the app whenever a file in the repository changes.
+    await page.routeWebSocket(/localhost:\d+\/(hot|message)/, () => {});
+
     await runTest(new AppDriver(page));
 
     expect(consoleProblems).toEqual([]);

@@ -19,9 +19,6 @@ const test = appTest.extend<{ captureState: (name: string) => Promise<void> }>({
     }),
 });
 
-// Fast Refresh would draw its badge over the app whenever a file in the repository changes.
-test.beforeEach(({ page }) => page.routeWebSocket(/localhost:\d+\/(hot|message)/, () => {}));
-
 /** Keeps a state that a timeout would end on screen, by ignoring each later timeout of 1 s or more. */
 function suspendTimeouts(page: Page) {
   return page.evaluate(() => {

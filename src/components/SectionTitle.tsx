@@ -12,6 +12,7 @@ export function SectionTitle({ title }: { title: string }) {
       color="textSecondary"
       numberOfLines={1}
       ellipsizeMode="middle"
+      maxFontSizeMultiplier={2}
       style={styles.title}
     >
       {title}

@@ -1,4 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
+import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { clamp, round } from 'remeda';
 
@@ -26,8 +27,16 @@ interface SliderProps {
 }
 
 export function Slider({ label, value, valueText, min, max, step, onValueChange, trackOnly, style }: SliderProps) {
+  // The native slider applies each new `value` also during a drag, so a late one would pull the thumb from the finger.
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+
   function changeValue(newValue: number): void {
     onValueChange(clamp(round(newValue, VALUE_DECIMAL_COUNT), { min, max }));
+  }
+
+  function dragThumb(newValue: number): void {
+    setDragStartValue(dragStartValue ?? value);
+    changeValue(newValue);
   }
 
   function adjustValue(isIncrement: boolean): void {
@@ -49,11 +58,12 @@ export function Slider({ label, value, valueText, min, max, step, onValueChange,
       )}
       <NativeSlider
         aria-hidden
-        value={value}
+        value={dragStartValue ?? value}
         minimumValue={min}
         maximumValue={max}
         step={step}
-        onValueChange={changeValue}
+        onValueChange={dragThumb}
+        onSlidingComplete={() => setDragStartValue(null)}
         tapToSeek
         minimumTrackTintColor={colors.text}
         maximumTrackTintColor={colors.controlSelected}

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, radii, sizes, spacing, typography } from '@/theme';
 
+import { announceMessage } from './announceMessage';
 import { SectionTitle } from './SectionTitle';
 import { Text } from './Text';
 
@@ -29,6 +30,11 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const [isFocused, setFocused] = useState(false);
   const message = error?.message ?? warning;
+
+  useEffect(() => {
+    if (message) announceMessage(`${label}. ${message}`);
+  }, [label, message]);
+
   return (
     <View style={styles.field}>
       <SectionTitle title={label} />
@@ -38,6 +44,7 @@ export function TextField<Values extends FieldValues, Output>({
         autoCorrect={false}
         clearButtonMode="while-editing"
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         {...inputProps}
@@ -69,8 +76,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: radii.field,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     backgroundColor: colors.control,
     color: colors.text,
     fontSize: typography.body.fontSize,

@@ -1,6 +1,5 @@
 import { isLiquidGlassAvailable } from 'expo-glass-effect';
 import { DarkTheme, Stack, ThemeProvider, type NativeStackNavigationOptions, type Theme } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { colors } from '@/theme';
@@ -19,6 +18,11 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
+const COMMON_OPTIONS: NativeStackNavigationOptions = {
+  headerBackButtonDisplayMode: 'minimal',
+  headerShadowVisible: false,
+  statusBarStyle: 'light',
+};
 const PAGE_OPTIONS: NativeStackNavigationOptions = {
   headerLargeTitleEnabled: true,
   headerLargeStyle: { backgroundColor: 'transparent' },
@@ -29,26 +33,28 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'modal',
   contentStyle: { backgroundColor: colors.panel },
 };
+const TRACKING_OPTIONS: NativeStackNavigationOptions = {
+  title: 'Viewfinder',
+  headerShown: false,
+  gestureEnabled: false,
+  autoHideHomeIndicator: true,
+  // Its white text has no background, so a bright picture would make it unreadable.
+  statusBarHidden: true,
+};
 
 export function RootLayout() {
   const { Wrapper, renderHeader } = useAppContext();
   return (
     <Wrapper>
       <GestureHandlerRootView>
-        <StatusBar style="light" />
         <ThemeProvider value={NAVIGATION_THEME}>
-          <Stack
-            screenOptions={{ header: renderHeader, headerBackButtonDisplayMode: 'minimal', headerShadowVisible: false }}
-          >
+          <Stack screenOptions={{ ...COMMON_OPTIONS, header: renderHeader }}>
             <Stack.Screen name="index" options={{ ...PAGE_OPTIONS, title: 'Connections' }} />
             <Stack.Screen name="profile" options={SHEET_OPTIONS} />
             <Stack.Screen name="detect" options={SHEET_OPTIONS} />
             <Stack.Screen name="pair" options={SHEET_OPTIONS} />
             <Stack.Screen name="preflight" options={{ ...PAGE_OPTIONS, title: 'Preflight' }} />
-            <Stack.Screen
-              name="tracking"
-              options={{ title: 'Viewfinder', headerShown: false, gestureEnabled: false, autoHideHomeIndicator: true }}
-            />
+            <Stack.Screen name="tracking" options={TRACKING_OPTIONS} />
             <Stack.Screen name="takes" options={{ ...PAGE_OPTIONS, title: 'Takes' }} />
             <Stack.Screen name="rename" options={SHEET_OPTIONS} />
             <Stack.Screen name="help" options={{ ...PAGE_OPTIONS, title: 'Help' }} />

@@ -14,6 +14,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { useHorizontalMargin } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useIsLandscape } from '@/components/useIsLandscape';
 import type { Notice } from '@/stores/noticeStore';
 import { colors, radii, sizes, spacing } from '@/theme';
 
@@ -38,12 +39,13 @@ const TRACKING_MAX_WIDTH = 351;
 
 /** Returns a position that covers no control: small over Tracking's picture, and over the large title elsewhere. */
 function useToastPosition(): ViewStyle {
-  const { width, height } = useSafeAreaFrame();
+  const { width } = useSafeAreaFrame();
+  const isLandscape = useIsLandscape();
   const { top } = useSafeAreaInsets();
   const horizontalMargin = useHorizontalMargin();
   return usePathname() === '/tracking'
     ? {
-        marginTop: top + TRACKING_TOP_BAR_HEIGHTS[width > height ? 'landscape' : 'portrait'],
+        marginTop: top + TRACKING_TOP_BAR_HEIGHTS[isLandscape ? 'landscape' : 'portrait'],
         maxWidth: TRACKING_MAX_WIDTH,
       }
     : { marginTop: top + NAVIGATION_BAR_HEIGHT, width: width - 2 * (horizontalMargin - spacing.sm) };

@@ -34,7 +34,7 @@ export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
 /** The sizes of iOS's text styles at the default Dynamic Type setting. */
 export const typography = {
-  timecode: { fontSize: 28, lineHeight: 34, fontWeight: '600' },
+  timecode: { fontSize: 22, lineHeight: 28, fontWeight: '600' },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 17, lineHeight: 22 },

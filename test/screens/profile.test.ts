@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime, fillField, pressButton, renderApp, runAction, STUDIO_PROFILE } from './renderApp';
 
@@ -51,6 +52,17 @@ test('Save shows the errors of all fields at once', async () => {
   expect(screen.getByRole('alert', { name: /Enter a name/ })).toBeVisible();
   expect(screen.getByRole('alert', { name: /255 or less/ })).toBeVisible();
   expect(screen.getByRole('alert', { name: /WebSocket also needs/ })).toBeVisible();
+});
+
+test('an error is announced to VoiceOver with the name of its field', async () => {
+  await renderNewProfile('192.168.01.20');
+
+  await pressButton('Save');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^IP address.*leading zero/),
+    { queue: true },
+  );
 });
 
 test('choosing UDP clears the error of port 65535', async () => {

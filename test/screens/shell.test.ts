@@ -119,11 +119,16 @@ test.each([
   ['Setup', /Phone Camera tab/],
   ['Troubleshooting', 'Firewall'],
   ['Privacy', 'Nothing is collected'],
-])('Help shows the topic %s with the app version', async (topic, expectedText) => {
+])('Help shows the topic %s', async (topic, expectedText) => {
   await renderApp({ route: '/help' });
 
   await pressButton(topic, 'radio');
 
   expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('Help shows the app version', async () => {
+  await renderApp({ route: '/help' });
+
   expect(screen.getByText('Phone Motion Tracker 1.0.0')).toBeVisible();
 });

@@ -29,6 +29,12 @@ export const InlineScan = observer(function InlineScan({ onSelect }: ScanResults
 });
 
 const styles = StyleSheet.create({
-  status: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1, paddingLeft: spacing.xs },
+  status: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  summary: { flexGrow: 1, flexBasis: 170, paddingLeft: spacing.xs },
 });

@@ -55,12 +55,20 @@ export const OperationStatus = observer(function OperationStatus({ takeId }: { t
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  message: { flex: 1 },
-  track: { flex: 1, overflow: 'hidden', borderRadius: radii.capsule, backgroundColor: colors.controlSelected },
+  // At a large text size, what would leave less than flexBasis moves to the next line.
+  message: { flexGrow: 1, flexBasis: 130 },
+  track: {
+    flexGrow: 1,
+    flexBasis: 80,
+    overflow: 'hidden',
+    borderRadius: radii.capsule,
+    backgroundColor: colors.controlSelected,
+  },
   fill: { height: spacing.xs, backgroundColor: colors.accent },
 });

@@ -2,7 +2,7 @@ import { makeAutoObservable } from 'mobx';
 import { createContext, use } from 'react';
 
 export type DialName = 'lens' | 'focus' | 'iris';
-export type SettingsTabName = 'motion' | 'lens' | 'recording' | 'guides';
+type SettingsTabName = 'motion' | 'lens' | 'recording' | 'guides';
 
 /** What the operator has opened over the picture. It outlives a rotation, which replaces the controls. */
 export class OverlayState {

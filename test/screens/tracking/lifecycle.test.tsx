@@ -20,13 +20,29 @@ test('keeps the screen on for ten minutes without a touch', async () => {
   expect(services.display.keepAwake).toBe(true);
 });
 
-test('pauses tracking but keeps control while Help covers the screen', async () => {
-  const { addon, services } = await renderTracking();
+test('pauses tracking while Help covers the screen', async () => {
+  const { services } = await renderTracking();
 
   await pressButton('Help');
 
   expect(services.tracker.isSessionRunning).toBe(false);
+});
+
+test('keeps control of the camera while Help covers the screen', async () => {
+  const { addon } = await renderTracking();
+
+  await pressButton('Help');
+
   expect(addon.getMessages('release_control')).toEqual([]);
+});
+
+test('only the Tracking screen hides the system status bar', async () => {
+  await renderTracking();
+
+  const nativeScreens = screen.container.queryAll(({ props }) => props.statusBarHidden);
+
+  expect(nativeScreens).toHaveLength(1);
+  expect(nativeScreens[0]).toContainElement(screen.getByTestId('viewfinder'));
 });
 
 test('resumes tracking when the covering screen closes', async () => {
@@ -38,13 +54,27 @@ test('resumes tracking when the covering screen closes', async () => {
   expect(services.tracker.isSessionRunning).toBe(true);
 });
 
-test('Close releases the camera and returns to Connections', async () => {
-  const { addon, services, getPathname } = await renderTracking();
+test('Close returns to Connections', async () => {
+  const { getPathname } = await renderTracking();
 
   await pressButton('Close');
 
   expect(getPathname()).toBe('/');
+});
+
+test('Close releases the camera', async () => {
+  const { addon } = await renderTracking();
+
+  await pressButton('Close');
+
   expect(addon.getMessages('release_control')).toHaveLength(1);
+});
+
+test('Close lets the screen turn off again', async () => {
+  const { services } = await renderTracking();
+
+  await pressButton('Close');
+
   expect(services.display.keepAwake).toBe(false);
 });
 

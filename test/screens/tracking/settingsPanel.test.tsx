@@ -33,6 +33,38 @@ test.each([
   expect(screen.getByRole('button', { name: presetLabel })).toBeSelected();
 });
 
+describe('the native slider', () => {
+  function getNativeSlider() {
+    return screen.getByLabelText('Smoothing').queryAll(({ type }) => type === 'RNCSlider')[0];
+  }
+
+  async function renderDraggedSlider() {
+    await renderSettings();
+    await runAction(() => getNativeSlider().props.onRNCSliderValueChange({ nativeEvent: { value: 0.6 } }));
+  }
+
+  test('changes the setting during a drag', async () => {
+    await renderDraggedSlider();
+
+    expect(screen.getByLabelText('Smoothing')).toHaveAccessibilityValue({ text: '0.60' });
+  });
+
+  test('receives no new value during a drag', async () => {
+    await renderDraggedSlider();
+
+    expect(getNativeSlider()).toHaveProp('value', 0.3);
+  });
+
+  test('follows the setting again after a drag', async () => {
+    await renderDraggedSlider();
+    await runAction(() => getNativeSlider().props.onRNCSliderSlidingComplete({ nativeEvent: { value: 0.6 } }));
+
+    await pressButton('Crane');
+
+    expect(getNativeSlider()).toHaveProp('value', 0.8);
+  });
+});
+
 test('choosing a modified preset again restores it', async () => {
   await renderSettings();
   await performAccessibilityAction('Smoothing', 'increment');

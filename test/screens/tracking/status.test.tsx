@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { NO_WIFI_STATUS } from '../../fakes/fakeNetwork';
 import { advanceTime, pressButton, renderApp, runAction } from '../renderApp';
@@ -111,4 +112,26 @@ test('Add Camera makes a scene without a camera recordable', async () => {
 
   expect(screen.queryByText('The scene has no camera')).toBeNull();
   expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
+});
+
+test('a double tap on Add Camera creates one camera', async () => {
+  const { addon } = await renderTracking();
+  await runAction(() => addon.updateScene({ cameraName: null, cameraNames: [] }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Add Camera' }));
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Add Camera' }));
+  await advanceTime();
+
+  expect(addon.scene.getState().cameraNames).toHaveLength(1);
+});
+
+test('announces an instruction to VoiceOver', async () => {
+  const { addon } = await renderTracking();
+
+  await runAction(() => addon.updateScene({ controlPaused: true }));
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    expect.stringContaining('Paused in Blender'),
+    { queue: true },
+  );
 });

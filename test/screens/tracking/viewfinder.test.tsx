@@ -30,6 +30,14 @@ describe('picture', () => {
     expect(addon.getMessages('preview_ack')).toMatchObject([{ frameId: 1 }]);
   });
 
+  test('acknowledges a frame for which the image reports no event', async () => {
+    const { addon } = await renderTracking();
+
+    await advanceTime(2000);
+
+    expect(addon.getMessages('preview_ack')[0]).toMatchObject({ frameId: 1 });
+  });
+
   test('dims the last frame while reconnecting', async () => {
     const { addon } = await renderTracking();
 

@@ -11,8 +11,8 @@ import { useStores } from '@/shell/appContext';
 import { colors, radii, sizes } from '@/theme';
 
 const DIAMETER = 112;
-/** The drag, in points, that gives full deflection. */
-const TRAVEL = 40;
+/** The drag that gives full deflection. */
+const TRAVEL_POINTS = 40;
 const DIRECTIONS = [
   { name: 'up', x: 0, y: -1 },
   { name: 'down', x: 0, y: 1 },
@@ -41,10 +41,10 @@ export function Joystick({ label, horizontalAxis, verticalAxis, directions }: Jo
   );
 
   function moveKnob(dragX: number, dragY: number): void {
-    const fullDeflectionDistance = Math.max(TRAVEL, Math.hypot(dragX, dragY));
+    const fullDeflectionDistance = Math.max(TRAVEL_POINTS, Math.hypot(dragX, dragY));
     const x = dragX / fullDeflectionDistance;
     const y = dragY / fullDeflectionDistance;
-    knobOffset.set({ x: x * TRAVEL, y: y * TRAVEL });
+    knobOffset.set({ x: x * TRAVEL_POINTS, y: y * TRAVEL_POINTS });
     // A quadratic response leaves most of the travel for slow moves.
     const gain = Math.hypot(x, y);
     poses.setJoysticks({ [horizontalAxis]: x * gain, [verticalAxis]: -y * gain });
@@ -52,13 +52,15 @@ export function Joystick({ label, horizontalAxis, verticalAxis, directions }: Jo
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = DIRECTIONS.find(({ name }) => name === nativeEvent.actionName);
-    if (direction) moveKnob(direction.x * TRAVEL, direction.y * TRAVEL);
+    if (direction) moveKnob(direction.x * TRAVEL_POINTS, direction.y * TRAVEL_POINTS);
   }
 
   const gesture = usePanGesture({
     testID: `${verticalAxis}-joystick`,
     runOnJS: true,
-    minDistance: 0,
+    // A resting thumb must activate it too. Until then, a Pressable mistakes that thumb for its own finger, and
+    // cancels a press on Record.
+    activateAfterLongPress: 1,
     onUpdate: ({ translationX, translationY }) => moveKnob(translationX, translationY),
     onFinalize: () => moveKnob(0, 0),
   });
@@ -78,7 +80,7 @@ export function Joystick({ label, horizontalAxis, verticalAxis, directions }: Jo
         {DIRECTIONS.map(({ name, x, y }) => (
           <View
             key={name}
-            style={[styles.icon, { transform: [{ translateX: x * TRAVEL }, { translateY: y * TRAVEL }] }]}
+            style={[styles.icon, { transform: [{ translateX: x * TRAVEL_POINTS }, { translateY: y * TRAVEL_POINTS }] }]}
           >
             <Icon icon={directions[name].icon} size={16} color="textSecondaryOnGlass" />
           </View>

@@ -14,6 +14,9 @@ import { spacing } from '@/theme';
 
 import { OverlayText } from '../OverlayText';
 
+/** The slider builds an array of its steps in each render, and a take can have 100,000 frames. */
+const MAX_SCRUBBER_STEP_COUNT = 1000;
+
 export const PlaybackBar = observer(function PlaybackBar() {
   const { connection, playback } = useStores();
   const isLandscape = useIsLandscape();
@@ -30,7 +33,7 @@ export const PlaybackBar = observer(function PlaybackBar() {
       valueText={frameText}
       min={startFrame}
       max={endFrame}
-      step={1}
+      step={Math.max(1, Math.ceil((endFrame - startFrame) / MAX_SCRUBBER_STEP_COUNT))}
       onValueChange={(newFrame) => void playback.seekToFrame(newFrame)}
       style={isLandscape ? styles.fill : styles.portraitScrubber}
     />

@@ -11,9 +11,9 @@ import { PlaybackBar } from '../controls/PlaybackBar';
 import { RecordButton } from '../controls/RecordButton';
 import { ToolButtons } from '../controls/ToolButtons';
 import { OpenDial } from '../lens/LensDials';
-import { Banner } from '../status/Banner';
 import { LinkStatus } from '../status/LinkStatus';
 import { CameraReadout, LensReadouts, ReadoutBar, TakeReadouts } from '../status/Readouts';
+import { StatusBanner } from '../status/StatusBanner';
 import { Timecode } from '../status/Timecode';
 import { Group } from './Group';
 import { useTrackingLayout } from './trackingLayout';
@@ -42,7 +42,7 @@ function LiveControls({ isMirrored }: { isMirrored: boolean }) {
         </Group>
         <Group style={styles.workArea}>
           <Group style={styles.banner}>
-            <Banner />
+            <StatusBanner />
           </Group>
           <Group style={styles.thumbControls}>
             <Joysticks>
@@ -69,7 +69,7 @@ function PlaybackControls() {
     <>
       <Group style={styles.playbackHeader}>
         <Timecode />
-        <Banner />
+        <StatusBanner />
       </Group>
       <Group style={styles.row}>
         <LinkStatus />
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   mirroredMiddle: { flex: 1, flexDirection: 'row-reverse', paddingLeft: TOOL_COLUMN_WIDTH },
   tools: { width: TOOL_COLUMN_WIDTH, justifyContent: 'center', gap: spacing.sm },
   workArea: { flex: 1, justifyContent: 'flex-end', marginTop: spacing.sm, marginHorizontal: spacing.sm },
-  banner: { position: 'absolute', top: 0, left: 0, right: 0, alignItems: 'center' },
+  banner: { position: 'absolute', top: 0, left: 0, right: 0, alignItems: 'center', gap: spacing.xs },
   thumbControls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingBottom: spacing.xs },
   dial: { flex: 1, alignItems: 'center' },
   bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },

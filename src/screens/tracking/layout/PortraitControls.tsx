@@ -12,9 +12,9 @@ import { PlaybackBar } from '../controls/PlaybackBar';
 import { RecordButton } from '../controls/RecordButton';
 import { ToolButtons } from '../controls/ToolButtons';
 import { OpenDial } from '../lens/LensDials';
-import { Banner } from '../status/Banner';
 import { LinkStatus } from '../status/LinkStatus';
 import { LensReadouts, ReadoutBar, TakeReadouts } from '../status/Readouts';
+import { StatusBanner } from '../status/StatusBanner';
 import { Timecode } from '../status/Timecode';
 import { Group } from './Group';
 
@@ -64,7 +64,7 @@ export const PortraitControls = observer(function PortraitControls() {
       </Group>
       <Group style={styles.messages}>
         <LinkStatus />
-        <Banner />
+        <StatusBanner />
       </Group>
       {connection.playback ? <PlaybackBar /> : <LiveControls />}
       <Group style={[styles.recordRow, isTall && styles.tallRecordRow]}>

@@ -17,7 +17,7 @@ const MIN_WIDTH_FOR_INSET_PANEL = 400;
 const INSET_PANEL_WIDTH_FRACTION = 0.9;
 
 /** All values are in points. */
-export interface TrackingLayout {
+interface TrackingLayout {
   isLandscape: boolean;
   screen: Rect;
   insets: EdgeInsets;

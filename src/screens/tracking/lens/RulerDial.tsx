@@ -40,6 +40,10 @@ export function RulerDial({ label, stops, value, valueText, isActive = true, onC
     onChange(getValue(stops, stopIndex));
   }
 
+  function startDrag(): void {
+    dragPosition.current = getDragPosition(position);
+  }
+
   function dragRuler(distancePoints: number): void {
     const previousPosition = applyDetents(dragPosition.current);
     dragPosition.current = clampPosition(stops, dragPosition.current - distancePoints / POINTS_PER_STOP);
@@ -56,7 +60,7 @@ export function RulerDial({ label, stops, value, valueText, isActive = true, onC
     testID: 'dial-pan',
     runOnJS: true,
     activeOffsetX: [-4, 4],
-    onActivate: () => void (dragPosition.current = getDragPosition(position)),
+    onActivate: startDrag,
     onUpdate: ({ changeX }) => dragRuler(changeX),
   });
   const tapGesture = useTapGesture({

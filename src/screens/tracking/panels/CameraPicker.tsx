@@ -19,6 +19,11 @@ export const CameraPicker = observer(function CameraPicker() {
   const { cameras, connection } = stores;
   const isLandscape = useIsLandscape();
   const disabledReason = getCameraPickerDisabledReason(stores);
+
+  function selectCamera(cameraName: string): void {
+    if (cameraName !== connection.cameraName) void cameras.selectCamera(cameraName);
+  }
+
   return (
     <Panel title="Cameras">
       <Note>{disabledReason ?? 'Choose the camera that the phone moves.'}</Note>
@@ -30,7 +35,7 @@ export const CameraPicker = observer(function CameraPicker() {
             label={cameraName}
             selected={cameraName === connection.cameraName}
             disabledReason={disabledReason}
-            onPress={() => void (cameraName !== connection.cameraName && cameras.selectCamera(cameraName))}
+            onPress={() => selectCamera(cameraName)}
             style={styles.item}
           />
         ))}

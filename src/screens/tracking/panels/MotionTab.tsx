@@ -2,8 +2,8 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { PRESET_IDS, PRESETS } from '@/motion/presets';
 import { useIsLandscape } from '@/components/useIsLandscape';
+import { PRESET_IDS, PRESETS } from '@/motion/presets';
 import { useStores } from '@/shell/appContext';
 import { spacing } from '@/theme';
 

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
+import Animated, { ReduceMotion, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 
 import { Glass } from '@/components/Glass';
 import { IconButton } from '@/components/IconButton';
@@ -13,8 +13,9 @@ import { useTrackingLayout } from '../layout/trackingLayout';
 import { useOverlays } from '../overlayState';
 import { OverlayText } from '../OverlayText';
 
-const ENTRY_ANIMATION = SlideInDown.springify(250);
-const EXIT_ANIMATION = SlideOutDown.duration(250);
+// The panel applies Reduce Motion itself, because Reanimated reads it only at launch.
+const ENTRY_ANIMATION = SlideInDown.springify(250).reduceMotion(ReduceMotion.Never);
+const EXIT_ANIMATION = SlideOutDown.duration(250).reduceMotion(ReduceMotion.Never);
 
 interface PanelProps extends PropsWithChildren {
   title: string;

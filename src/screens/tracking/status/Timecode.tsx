@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Glass } from '@/components/Glass';
 import { useStores } from '@/shell/appContext';
-import { colors, radii, sizes, spacing, typography } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 
 import { formatTimecode } from '../formatters';
 import { OverlayText } from '../OverlayText';
@@ -15,7 +15,7 @@ function TimecodeDisplay({ text, isRecording }: { text: string; isRecording?: bo
   return (
     <Glass accessible role="timer" accessibilityLabel="Timecode" aria-valuetext={text} style={styles.capsule}>
       {isRecording && <View style={styles.recordingFill} />}
-      <OverlayText variant="timecode" tabular style={styles.text}>
+      <OverlayText variant="timecode" tabular>
         {text}
       </OverlayText>
     </Glass>
@@ -53,5 +53,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   recordingFill: { position: 'absolute', inset: 0, borderRadius: radii.panel, backgroundColor: colors.dangerFill },
-  text: { fontSize: typography.title.fontSize },
 });

@@ -27,7 +27,7 @@ export const FocusSurface = observer(function FocusSurface({ width, height }: Si
     return () => clearTimeout(timer);
   }, [request]);
 
-  async function focusAt(x: number, y: number): Promise<void> {
+  async function focusOnPoint(x: number, y: number): Promise<void> {
     const point = { x: clamp(x / width, UNIT_RANGE), y: clamp(y / height, UNIT_RANGE) };
     haptics.playFeedback('selection');
     setRequest({ point, result: null });
@@ -42,7 +42,7 @@ export const FocusSurface = observer(function FocusSurface({ width, height }: Si
     enabled: isEnabled,
     runOnJS: true,
     maxDistance: 16,
-    onActivate: ({ x, y }) => void focusAt(x, y),
+    onActivate: ({ x, y }) => void focusOnPoint(x, y),
   });
   const pinchGesture = usePinchGesture({
     testID: 'zoom-pinch',
@@ -58,7 +58,7 @@ export const FocusSurface = observer(function FocusSurface({ width, height }: Si
         role="img"
         accessibilityLabel={showsBlender ? 'Blender preview' : 'Phone camera preview'}
         accessibilityHint={isEnabled ? 'Double-tap to focus on the center' : undefined}
-        onAccessibilityTap={isEnabled ? () => void focusAt(width / 2, height / 2) : undefined}
+        onAccessibilityTap={isEnabled ? () => void focusOnPoint(width / 2, height / 2) : undefined}
         style={StyleSheet.absoluteFill}
       >
         {request && (

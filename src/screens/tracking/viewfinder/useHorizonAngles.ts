@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useDerivedValue, useSharedValue, withSpring, type DerivedValue } from 'react-native-reanimated';
+import { ReduceMotion, useDerivedValue, useSharedValue, withSpring, type DerivedValue } from 'react-native-reanimated';
 
 import type { PoseMessage } from '@/link/addonLink';
 import { getHorizonAngles } from '@/motion/horizon';
@@ -8,10 +8,10 @@ import { useStores } from '@/shell/appContext';
 
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 /** Critically damped, with a lag of 50 ms. A spring keeps its velocity when each pose replaces its target. */
-const EASING_SPRING = { mass: 1, stiffness: 1600, damping: 80 };
+const EASING_SPRING = { mass: 1, stiffness: 1600, damping: 80, reduceMotion: ReduceMotion.Never };
 
 function useEasedValue(target: DerivedValue<number>): DerivedValue<number> {
-  // The worklet must capture this boolean, not the store.
+  // Reanimated reads the system setting only at launch. The worklet must capture this boolean, not the store.
   const { reduceMotion } = useStores().phone;
   return useDerivedValue(() => (reduceMotion ? target.get() : withSpring(target.get(), EASING_SPRING)));
 }

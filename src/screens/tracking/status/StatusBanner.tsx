@@ -7,13 +7,16 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { announceMessage } from '@/components/announceMessage';
 import { Button } from '@/components/Button';
+import { CreateCameraButton } from '@/components/CreateCameraButton';
 import { Glass } from '@/components/Glass';
 import { Icon } from '@/components/Icon';
 import { useStores } from '@/shell/appContext';
-import type { ConnectionIssue } from '@/stores/connectionStore';
+import type { ConnectionStore } from '@/stores/connectionStore';
 import type { ControlBlocker } from '@/stores/controlStore';
 import { spacing } from '@/theme';
 
@@ -29,7 +32,7 @@ interface Instruction {
   message: string;
 }
 
-const INSTRUCTIONS: Partial<Record<ConnectionIssue | ControlBlocker, Instruction>> = {
+const INSTRUCTIONS: Partial<Record<NonNullable<ConnectionStore['issue']> | ControlBlocker, Instruction>> = {
   approvalRequired: {
     icon: ShieldQuestionMark,
     title: 'Allow this phone in Blender',
@@ -61,14 +64,18 @@ function PhoneCameraLabel({ cause }: { cause: string | null }) {
 }
 
 /** Under the timecode: the countdown, or what the operator must do next, and why the picture is not Blender's. */
-export const Banner = observer(function Banner() {
-  const { cameras, connection, control, preview, recording } = useStores();
+export const StatusBanner = observer(function StatusBanner() {
+  const { connection, control, preview, recording } = useStores();
   const { openCameraPicker } = useOverlays();
-  if (recording.phase === 'countdown') return <Countdown />;
-
   const problem = connection.issue ?? control.blocker;
   const instruction = problem && INSTRUCTIONS[problem];
   const { phoneCameraReason } = preview;
+
+  useEffect(() => {
+    if (instruction) announceMessage(`${instruction.title}. ${instruction.message}`);
+  }, [instruction]);
+
+  if (recording.phase === 'countdown') return <Countdown />;
   return (
     <>
       {instruction && (
@@ -82,14 +89,7 @@ export const Banner = observer(function Banner() {
               {instruction.message}
             </OverlayText>
           </View>
-          {problem === 'noCamera' && (
-            <Button
-              label="Add"
-              accessibilityLabel="Add Camera"
-              variant="primary"
-              onPress={() => void cameras.createCamera()}
-            />
-          )}
+          {problem === 'noCamera' && <CreateCameraButton label="Add" variant="primary" />}
           {problem === 'cameraNotEditable' && (
             <Button label="Switch" accessibilityLabel="Switch Camera" variant="primary" onPress={openCameraPicker} />
           )}

@@ -1,5 +1,5 @@
 import type { NetworkStatus } from '@/services/network';
-import type { LimitedTrackingReason } from '@/services/tracker';
+import type { CameraPermission, LimitedTrackingReason } from '@/services/tracker';
 
 import type { FakeAddon } from '../test/fakes/addon/fakeAddon';
 import type { SharedSceneState } from '../test/fakes/addon/scene';
@@ -46,16 +46,19 @@ function createTrackingFault(reason: LimitedTrackingReason): Fault {
   return ({ motion }, active) => (motion.limitedReason = active ? reason : null);
 }
 
+/** The app reads the permission when it returns to the foreground, as it does from the system's Settings. */
+function createPermissionFault(permission: CameraPermission): Fault {
+  return ({ activeFaults, services }, active) => {
+    services.appState.setForeground(false);
+    services.tracker.cameraPermission = active ? permission : 'granted';
+    services.appState.setForeground(!activeFaults.has('In background'));
+  };
+}
+
 const NETWORK_FAULTS = {
   'Wi-Fi off': createNetworkFault(NO_WIFI_STATUS, { dropsPackets: true }),
   'Different network': createNetworkFault({ wifiConnected: true, ipAddress: '10.44.0.12' }, { dropsPackets: true }),
   'Phone is hotspot': createNetworkFault(NO_WIFI_STATUS, { dropsPackets: false }),
-  'No network name': ({ services }, active) => (services.network.networkNameHangs = active),
-  'Local network denied': ({ services }, active) => {
-    services.sockets.dropFilter = active ? () => true : null;
-    services.network.localNetworkPermission = active ? 'denied' : 'granted';
-  },
-  'Exact addresses only': (simulator, active) => (simulator.addonFollowsPhone = !active),
 } satisfies Record<string, Fault>;
 
 const ADDON_FAULTS = {
@@ -75,8 +78,6 @@ const ADDON_FAULTS = {
     addon.busy = active;
     if (active) restartAddon(addon);
   }),
-  'Smooth, Bake fail once': createCommandFault('failNextCommand'),
-  'Smooth, Bake time out': createCommandFault('ignoreNextCommand'),
   'No scene camera': createAddonFault((addon, active) => {
     const cameraNames = active ? [] : ['Hero Cam', 'Wide', 'Close-up'];
     addon.updateScene({ cameraName: cameraNames[0] ?? null, cameraNames });
@@ -99,14 +100,8 @@ const TRACKING_FAULTS = {
     motion.interrupted = active;
     services.tracker.emitSessionEvent({ type: active ? 'interrupted' : 'resumed' });
   },
-  'Nothing to focus on': ({ addons, services }, active) => {
-    services.tracker.depthMeters = active ? null : 2.4;
-    for (const addon of addons) addon.surfaceDistanceMeters = active ? null : 5;
-  },
-  'Camera not asked': ({ services }, active) =>
-    (services.tracker.cameraPermission = active ? 'undetermined' : 'granted'),
-  'Camera denied': ({ services }, active) => (services.tracker.cameraPermission = active ? 'denied' : 'granted'),
-  'AR unsupported': ({ services }, active) => (services.tracker.supported = !active),
+  'Camera not asked': createPermissionFault('undetermined'),
+  'Camera denied': createPermissionFault('denied'),
 } satisfies Record<string, Fault>;
 
 const PHONE_FAULTS = {
@@ -117,6 +112,28 @@ const PHONE_FAULTS = {
     services.accessibility.setPreferences({ reduceTransparency }),
   'Saving fails': ({ services }, active) =>
     (services.files.writeError = active ? new Error('No space left on device') : null),
+  // NavigationBar throws while this is active.
+  'Rendering fails': () => {},
+} satisfies Record<string, Fault>;
+
+const DEFERRED_FAULTS = {
+  'No network name': ({ services }, active) => (services.network.networkNameHangs = active),
+  'Local network denied': ({ services }, active) => {
+    services.sockets.dropFilter = active ? () => true : null;
+    services.network.localNetworkPermission = active ? 'denied' : 'granted';
+  },
+  'Exact addresses only': (simulator, active) => (simulator.addonFollowsPhone = !active),
+  'Nothing to focus on': ({ addons, services }, active) => {
+    services.tracker.depthMeters = active ? null : 2.4;
+    for (const addon of addons) addon.surfaceDistanceMeters = active ? null : 5;
+  },
+  'Smooth, Bake fail once': createCommandFault('failNextCommand'),
+  'Smooth, Bake time out': createCommandFault('ignoreNextCommand'),
+} satisfies Record<string, Fault>;
+
+/** The app detects these only while it starts. */
+export const LAUNCH_FAULTS = {
+  'AR unsupported': ({ services }, active) => (services.tracker.supported = !active),
   'Loading fails': ({ services }, active) =>
     (services.files.readError = active ? new Error('Input/output error') : null),
 } satisfies Record<string, Fault>;
@@ -126,8 +143,25 @@ export const FAULT_GROUPS = {
   Blender: ADDON_FAULTS,
   Tracking: TRACKING_FAULTS,
   Phone: PHONE_FAULTS,
+  'At the next Preflight, focus tap, Smooth or Bake': DEFERRED_FAULTS,
+  'At launch (reloads the page)': LAUNCH_FAULTS,
 };
 
 /** Each fault and state that the control panel and the browser tests can switch on, by its label. */
-export const FAULTS = { ...NETWORK_FAULTS, ...ADDON_FAULTS, ...TRACKING_FAULTS, ...PHONE_FAULTS };
+export const FAULTS = {
+  ...NETWORK_FAULTS,
+  ...ADDON_FAULTS,
+  ...TRACKING_FAULTS,
+  ...PHONE_FAULTS,
+  ...DEFERRED_FAULTS,
+  ...LAUNCH_FAULTS,
+};
 export type FaultName = keyof typeof FAULTS;
+
+/** The faults of one row set the same state, so only one of them can be active. */
+export const EXCLUSIVE_FAULTS: FaultName[][] = [
+  ['Wi-Fi off', 'Different network', 'Phone is hotspot', 'Local network denied'],
+  ['Low light', 'Moving too fast', 'Initializing', 'Relocalizing'],
+  ['Camera not asked', 'Camera denied'],
+  ['Smooth, Bake fail once', 'Smooth, Bake time out'],
+];

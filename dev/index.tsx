@@ -28,5 +28,5 @@ registerApp(
     CameraView: ({ style }) => <FakeCameraView style={style} renderJpegBase64={simulator.renderCameraImage} />,
   },
   ({ children }) => <SimulatorPage simulator={simulator}>{children}</SimulatorPage>,
-  (props) => <NavigationBar {...props} />,
+  (props) => <NavigationBar {...props} simulator={simulator} />,
 );

@@ -37,14 +37,17 @@ export class PhoneMotion {
     private readonly display: FakeDisplay,
   ) {
     addEventListener('keydown', (event) => {
-      if (tracker.isSessionRunning && !event.metaKey) this.pressedKeys.add(event.code);
+      if (!tracker.isSessionRunning || event.metaKey) return;
+      // An arrow key would also scroll the control panel.
+      if (event.code.startsWith('Arrow')) event.preventDefault();
+      this.pressedKeys.add(event.code);
     });
     addEventListener('keyup', (event) => this.pressedKeys.delete(event.code));
     addEventListener('blur', () => this.pressedKeys.clear());
     setInterval(() => this.emitDueSamples(), SAMPLE_INTERVAL_SECONDS * 1000);
   }
 
-  rotateBy(panDegrees: number, tiltDegrees: number): void {
+  rotatePhone(panDegrees: number, tiltDegrees: number): void {
     this.panDegrees += panDegrees;
     this.tiltDegrees = clamp(this.tiltDegrees + tiltDegrees, { min: -90, max: 90 });
   }
@@ -86,7 +89,7 @@ export class PhoneMotion {
     const direction: vec3 = [this.getAxis('KeyD', 'KeyA'), this.getAxis('KeyR', 'KeyF'), this.getAxis('KeyS', 'KeyW')];
     vec3.rotateY(direction, direction, [0, 0, 0], (this.panDegrees * Math.PI) / 180);
     vec3.scaleAndAdd(this.position, this.position, direction, METERS_PER_SAMPLE);
-    this.rotateBy(
+    this.rotatePhone(
       this.getAxis('ArrowLeft', 'ArrowRight') * DEGREES_PER_SAMPLE,
       this.getAxis('ArrowUp', 'ArrowDown') * DEGREES_PER_SAMPLE,
     );

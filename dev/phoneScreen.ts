@@ -1,6 +1,6 @@
 import { makeAutoObservable } from 'mobx';
 import type { EdgeInsets, Rect } from 'react-native-safe-area-context';
-import { firstBy } from 'remeda';
+import { clamp, firstBy } from 'remeda';
 
 import type { InterfaceOrientation } from '@/services/display';
 
@@ -8,6 +8,9 @@ import type { FakeDisplay } from '../test/fakes/fakeDisplay';
 import { DEFAULT_PHONE_MODEL, PHONE_MODELS, type PhoneModel } from './phoneModels';
 
 const MAX_PHONE_SHORT_SIDE = 480;
+const MIN_LONG_SIDE = 568;
+/** The part of the window that simulator.css gives to the control panel and to the padding around the phone. */
+const RESERVED_SIZE = { width: 394, height: 32 };
 
 /** The simulated screen's geometry. In a phone-sized window, the window itself is the screen. */
 export class PhoneScreen {
@@ -36,8 +39,12 @@ export class PhoneScreen {
 
   get frame(): Rect {
     if (this.fillsWindow) return { x: 0, y: 0, ...this.windowSize };
-    const { width, height } = this.model;
-    return this.isLandscape ? { x: 0, y: 0, width: height, height: width } : { x: 0, y: 0, width, height };
+    const [width, height] = this.isLandscape ? [this.longSide, this.model.width] : [this.model.width, this.longSide];
+    return { x: 0, y: 0, width, height };
+  }
+
+  get isShortened(): boolean {
+    return this.longSide < this.model.height;
   }
 
   get insets(): EdgeInsets {
@@ -58,6 +65,12 @@ export class PhoneScreen {
 
   private get isLandscape(): boolean {
     return this.orientation.startsWith('landscape');
+  }
+
+  /** A phone that does not fit is shortened, because a CSS scale would offset the coordinates of every gesture. */
+  private get longSide(): number {
+    const axis = this.isLandscape ? 'width' : 'height';
+    return clamp(this.windowSize[axis] - RESERVED_SIZE[axis], { min: MIN_LONG_SIDE, max: this.model.height });
   }
 
   private setOrientation(orientation: InterfaceOrientation): void {

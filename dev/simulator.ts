@@ -8,7 +8,7 @@ import { createFakeServices, type FakeServices } from '../test/fakes/createFakeS
 import { FakeDisplay } from '../test/fakes/fakeDisplay';
 import { FakeFiles } from '../test/fakes/fakeFiles';
 import { ColonnadeRenderer, type SceneView } from './colonnade';
-import { type FaultName, FAULTS, restartAddon } from './faults';
+import { EXCLUSIVE_FAULTS, type FaultName, FAULTS, restartAddon } from './faults';
 import { PhoneMotion } from './phoneMotion';
 import { PhoneScreen } from './phoneScreen';
 
@@ -47,12 +47,16 @@ export class Simulator {
     for (const name of faults) this.setFault(name, true);
   }
 
-  /** Returns the options that recreate the current files and faults. */
+  /** Returns the options that recreate the current files and faults. An app always launches in the foreground. */
   getOptions(): SimulatorOptions {
-    return { files: Object.fromEntries(this.services.files.contents), faults: [...this.activeFaults] };
+    const faults = [...this.activeFaults].filter((name) => name !== 'In background');
+    return { files: Object.fromEntries(this.services.files.contents), faults };
   }
 
   setFault(name: FaultName, active: boolean): void {
+    const exclusiveNames = EXCLUSIVE_FAULTS.find((names) => names.includes(name));
+    const conflictingName = exclusiveNames?.find((exclusiveName) => this.activeFaults.has(exclusiveName));
+    if (active && conflictingName) this.setFault(conflictingName, false);
     runInAction(() => (active ? this.activeFaults.add(name) : this.activeFaults.delete(name)));
     FAULTS[name](this, active);
   }
@@ -72,6 +76,10 @@ export class Simulator {
 
   scanPairingCode(): void {
     router.push({ pathname: '/pair', params: this.addon.getPairingParameters() });
+  }
+
+  denyPhone(): void {
+    for (const addon of this.addons) addon.denyDevice();
   }
 
   failTrackingSession(): void {

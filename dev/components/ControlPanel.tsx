@@ -3,7 +3,7 @@ import { keys } from 'remeda';
 
 import type { InterfaceOrientation } from '@/services/display';
 
-import { FAULT_GROUPS, type FaultName } from '../faults';
+import { FAULT_GROUPS, type FaultName, LAUNCH_FAULTS } from '../faults';
 import { PHONE_MODELS } from '../phoneModels';
 import type { Simulator } from '../simulator';
 
@@ -15,6 +15,13 @@ const ORIENTATION_LABELS = {
 
 export const ControlPanel = observer(function ControlPanel({ simulator }: { simulator: Simulator }) {
   const { screen, services } = simulator;
+  const requiresApproval = simulator.activeFaults.has('Waiting for approval');
+
+  function setFault(name: FaultName, active: boolean): void {
+    simulator.setFault(name, active);
+    if (name in LAUNCH_FAULTS) location.reload();
+  }
+
   return (
     <aside className="panel">
       <h1>Simulated iPhone and Blender</h1>
@@ -53,13 +60,27 @@ export const ControlPanel = observer(function ControlPanel({ simulator }: { simu
               <input
                 type="checkbox"
                 checked={simulator.activeFaults.has(name)}
-                onChange={(event) => simulator.setFault(name, event.target.checked)}
+                onChange={(event) => setFault(name, event.target.checked)}
               />
               {name}
             </label>
           ))}
         </fieldset>
       ))}
+      <footer>
+        {screen.isShortened && (
+          <p>
+            The window limits this phone to {screen.frame.width}×{screen.frame.height}.
+          </p>
+        )}
+        {requiresApproval && (
+          <p className="buttons">
+            Blender asks:
+            <button onClick={() => setFault('Waiting for approval', false)}>Allow</button>
+            <button onClick={() => simulator.denyPhone()}>Deny</button>
+          </p>
+        )}
+      </footer>
     </aside>
   );
 });

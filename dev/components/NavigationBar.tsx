@@ -1,22 +1,36 @@
 import type { NativeStackHeaderProps } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { observer } from 'mobx-react-lite';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useIsLandscape } from '@/components/useIsLandscape';
 import { colors, radii, sizes, spacing } from '@/theme';
+
+import type { Simulator } from '../simulator';
+
+interface NavigationBarProps extends NativeStackHeaderProps {
+  simulator: Simulator;
+}
 
 function BarItems({ children }: PropsWithChildren) {
   return <View style={Boolean(children) && styles.items}>{children}</View>;
 }
 
 /** Stands in for UINavigationBar: the router's own header for browsers has no large title and no sheet. */
-export function NavigationBar({ back, navigation, options }: NativeStackHeaderProps) {
-  const { width, height } = useSafeAreaFrame();
+export const NavigationBar = observer(function NavigationBar({
+  back,
+  navigation,
+  options,
+  simulator,
+}: NavigationBarProps) {
   const insets = useSafeAreaInsets();
-  const isPortrait = height > width;
+  const isPortrait = !useIsLandscape();
+  if (simulator.activeFaults.has('Rendering fails')) throw new Error('The fault “Rendering fails” is active');
+
   const isSheet = options.presentation === 'modal';
   const hasLargeTitle = options.headerLargeTitleEnabled && isPortrait;
   const backButton = back && <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={navigation.goBack} />;
@@ -45,7 +59,7 @@ export function NavigationBar({ back, navigation, options }: NativeStackHeaderPr
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm, paddingVertical: spacing.xs },

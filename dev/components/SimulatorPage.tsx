@@ -19,7 +19,7 @@ export const SimulatorPage = observer(function SimulatorPage({
 
   function continueDrag({ currentTarget, pointerId, movementX, movementY }: PointerEvent): void {
     if (!currentTarget.hasPointerCapture(pointerId)) return;
-    simulator.motion.rotateBy(-movementX * DEGREES_PER_PIXEL, -movementY * DEGREES_PER_PIXEL);
+    simulator.motion.rotatePhone(-movementX * DEGREES_PER_PIXEL, -movementY * DEGREES_PER_PIXEL);
   }
 
   const isFramed = !simulator.screen.fillsWindow;

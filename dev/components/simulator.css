@@ -2,6 +2,7 @@
   display: flex;
   flex: 1;
   min-width: 0;
+  max-height: 100vh;
   color: #f5f5f5;
   color-scheme: dark;
   font:
@@ -10,6 +11,9 @@
     'Segoe UI',
     sans-serif;
 }
+.backdrop {
+  user-select: none;
+}
 .framed .backdrop {
   display: flex;
   flex: 1;
@@ -17,7 +21,6 @@
   padding: 16px;
   background: #2e2e2e;
   cursor: grab;
-  user-select: none;
 }
 
 .phone {
@@ -47,6 +50,9 @@
   min-height: 0;
   overflow: clip;
   isolation: isolate;
+}
+.app input {
+  outline: none;
 }
 .camera-image {
   position: absolute;
@@ -162,7 +168,7 @@
   flex: none;
   width: 330px;
   overflow: auto;
-  padding: 16px;
+  padding: 16px 16px 0;
   background: #1a1a1a;
 }
 .panel h1 {
@@ -177,6 +183,7 @@
 .panel .buttons {
   display: grid;
   grid-template-columns: repeat(3, 1fr);
+  align-items: center;
   gap: 6px;
 }
 .panel button {
@@ -194,13 +201,23 @@
 .panel fieldset {
   display: grid;
   grid-template-columns: 1fr 1fr;
-  gap: 3px;
-  margin: 12px 0 0;
-  padding: 4px 0 0;
+  gap: 1px 3px;
+  margin: 8px 0 0;
+  padding: 2px 0 0;
   border: 0;
   accent-color: #ffd23f;
 }
 .panel input {
   margin: 0 6px 0 0;
   vertical-align: -2px;
+}
+.panel footer {
+  position: sticky;
+  bottom: 0;
+  padding: 4px 0;
+  background: inherit;
+}
+.panel footer p {
+  margin: 4px 0;
+  color: #ffd23f;
 }

@@ -7,8 +7,7 @@ import { BlenderSession } from '../../scripts/support/blenderSession';
 import { createStoredFiles, createStoredProfile } from '../screens/storedRecords';
 import type { AppDriver } from './appDriver';
 import { test as appTest, expect } from './fixtures';
-import { waitForText } from './listActions';
-import { pressButton } from './trackingActions';
+import { pressButton, waitForText } from './pageActions';
 
 /** `blender` is a real, windowed Blender with the add-on's server on loopback. */
 export const test = appTest.extend<{ blender: BlenderSession }>({

@@ -4,7 +4,8 @@ import { DEFAULT_PHONE_MODEL } from '../../dev/phoneModels';
 import { REPOSITORY_DIRECTORY } from '../../scripts/support/blenderProcess';
 import { buildDemoScene, connectToBlender, test } from './blenderFixtures';
 import { expect } from './fixtures';
-import { pressButton, tapPreview } from './trackingActions';
+import { pressButton } from './pageActions';
+import { tapPreview } from './trackingActions';
 
 /** Without a GPU, EEVEE takes several seconds for each frame. */
 const RENDER_TIMEOUT_MS = 120_000;

@@ -1,6 +1,5 @@
 import { expect, test } from './fixtures';
-import { waitForText } from './listActions';
-import { pressButton } from './trackingActions';
+import { pressButton, waitForText } from './pageActions';
 
 test('a first launch leads to a smoothed, baked take', async ({ app, page }) => {
   await app.open();

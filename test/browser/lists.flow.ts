@@ -2,7 +2,7 @@ import { times } from 'remeda';
 
 import { createStoredFiles, createStoredProfile, createStoredTake } from '../screens/storedRecords';
 import { expect, test } from './fixtures';
-import { swipeRowLeft } from './listActions';
+import { swipeRowLeft } from './pageActions';
 
 test('swiping a computer to the left deletes it after confirmation', async ({ app, page }) => {
   await app.open({ files: createStoredFiles([createStoredProfile()]) });

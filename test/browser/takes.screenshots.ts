@@ -6,8 +6,7 @@ import type { Take, TakeFailureReason } from '@/storage/take';
 import { createStoredFiles, createStoredProfile, createStoredTake, createTakeSummary } from '../screens/storedRecords';
 import type { AppDriver } from './appDriver';
 import { expect, test } from './fixtures';
-import { waitForText } from './listActions';
-import { pressButton } from './trackingActions';
+import { pressButton, waitForText } from './pageActions';
 
 const LONG_NAME = 'Slow push through the colonnade, ending close on the sphere as the sun clears the last pillar';
 const PROFILES = [createStoredProfile(), createStoredProfile({ id: 'laptop', name: 'Laptop', host: '192.168.1.34' })];

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { FaultName } from '../../dev/faults';
 import { test as appTest } from './fixtures';
-import { waitForText } from './listActions';
-import { openLiveTracking, pressButton, tapPreview } from './trackingActions';
+import { pressButton, waitForText } from './pageActions';
+import { openLiveTracking, tapPreview } from './trackingActions';
 
 /** After the phone is turned, the camera eases back to level, and then the preview is drawn. */
 const ROTATION_DURATION_MS = 1500;

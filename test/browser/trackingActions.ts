@@ -2,10 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createStoredFiles, createStoredProfile } from '../screens/storedRecords';
 import type { AppDriver } from './appDriver';
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './pageActions';
 
 /** Goes through Preflight to Tracking, with a saved computer. */
 export async function openLiveTracking(app: AppDriver, page: Page, options?: Parameters<AppDriver['open']>[0]) {

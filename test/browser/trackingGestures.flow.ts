@@ -2,7 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { AppDriver } from './appDriver';
 import { expect, test } from './fixtures';
-import { openLiveTracking, pressButton } from './trackingActions';
+import { pressButton } from './pageActions';
+import { openLiveTracking } from './trackingActions';
 
 const DRAG_STEP_COUNT = 10;
 

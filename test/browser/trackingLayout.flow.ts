@@ -1,6 +1,7 @@
 import { PHONE_MODELS } from '../../dev/phoneModels';
 import { expect, test } from './fixtures';
-import { openLiveTracking, pressButton } from './trackingActions';
+import { pressButton } from './pageActions';
+import { openLiveTracking } from './trackingActions';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR = '[role=button], [role=switch], [role=slider], [aria-label$=" truck"], [aria-label$=" pan"]';

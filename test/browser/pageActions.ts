@@ -2,6 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { expect } from './fixtures';
 
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 /** Screens under the top one stay in the page, hidden. */
 export function waitForText(page: Page, text: string | RegExp) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -137,22 +137,33 @@ class PoseOrderTest(SceneTestCase):
 
 
 class StreamTest(SceneTestCase):
-    def test_keeps_the_base_when_control_is_acquired_again(self):
+    def test_ignores_what_the_phone_moved_and_turned_before_a_stream_resumed(self):
         self.move_phone((1, 0, 0))
 
         self.controller.begin_control("stream")
-        self.send_pose((2, 0, 0))
+        self.send_pose((5, 0, 0), create_phone_rotation(pan_degrees=60))
 
-        self.assert_location((3, 2, 3))
+        self.assert_location((2, 2, 3))
+        self.assert_rotation(create_camera_rotation())
 
-    def test_gives_a_resumed_stream_its_base_after_control_ended(self):
+    def test_continues_a_resumed_stream_from_its_last_pose_after_control_ended(self):
         self.move_phone((1, 0, 0))
         self.controller.end_control()
 
         self.controller.begin_control("stream")
-        self.send_pose((2, 0, 0))
+        self.send_pose((5, 0, 0))
+        self.send_pose((6, 0, 0))
 
         self.assert_location((3, 2, 3))
+
+    def test_returns_a_resumed_stream_to_where_control_first_began_on_recenter(self):
+        self.move_phone((1, 0, 0))
+        self.controller.begin_control("stream")
+        self.send_pose((5, 0, 0))
+
+        self.send_pose(recenter_count=1)
+
+        self.assert_location((1, 2, 3))
 
     def test_continues_a_new_stream_from_the_live_camera(self):
         self.move_phone((1, 0, 0))

@@ -130,6 +130,14 @@ class InterruptionTest(RecoveryTestCase):
         self.assertEqual((take.frame_count, len(list_takes())), (49, 1))
         self.assert_close(get_take_keys(self.take_id)[1][-1], 3)
 
+    def test_completes_the_take_in_place_after_the_phone_moved_while_disconnected(self):
+        self.controller.begin_control("stream")
+        self.send_pose((9, 0, 0))
+
+        self.complete_take(self.take_id, self.poses)
+
+        self.assert_close(get_take_keys(self.take_id)[1][[0, -1]], (1, 3))
+
     def test_adds_no_live_poses_to_an_interrupted_take(self):
         self.controller.interrupt_take()
         self.controller.apply_poses(self.poses[61:])

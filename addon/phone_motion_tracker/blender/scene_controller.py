@@ -49,9 +49,8 @@ class SceneController:
         )
 
     def begin_control(self, stream_id: str) -> None:
-        if not self.session.live.is_current_stream(stream_id):
-            self.interrupt_take()
-            self.session.live.begin_stream(stream_id)
+        self.interrupt_take()
+        self.session.live.begin_stream(stream_id)
 
     def interrupt_take(self) -> None:
         self.session.recorder.interrupt_take()

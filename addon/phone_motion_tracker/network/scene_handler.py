@@ -12,10 +12,10 @@ class SceneHandler(Protocol):
         """Called at most 10 times a second, and for each hello_ack."""
 
     def begin_control(self, stream_id: str) -> None:
-        """Start or resume a pose stream. It can be called again without end_control."""
+        """Write the open take, if any, and start or resume a pose stream. It needs no preceding end_control."""
 
     def interrupt_take(self) -> None:
-        """Write the open take, if any, because the controlling WebSocket closed."""
+        """Write the open take, if any, because the WebSocket that started it closed."""
 
     def end_control(self) -> None: ...
 

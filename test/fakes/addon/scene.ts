@@ -71,8 +71,8 @@ export class Scene {
   }
 
   beginStream(streamId: string): void {
-    if (streamId === this.streamId) return;
     this.interruptTake();
+    if (streamId === this.streamId) return;
     this.recentPoses = [];
     this.streamId = streamId;
   }

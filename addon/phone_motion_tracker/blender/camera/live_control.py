@@ -20,13 +20,13 @@ class LiveControl:
         self.binding: CameraBinding | None = None
         self.is_paused = False
 
-    def is_current_stream(self, stream_id: str) -> bool:
-        return self.stream is not None and self.stream is self._streams.get(stream_id)
-
     def begin_stream(self, stream_id: str) -> None:
         # Reinserting keeps the dictionary in least-recently-used order.
-        self.stream = self._streams[stream_id] = self._streams.pop(stream_id, PoseStream())
-        self.binding = None
+        stream = self._streams[stream_id] = self._streams.pop(stream_id, PoseStream())
+        # The operator can have walked while the stream was disconnected.
+        stream.hold_positions()
+        if stream is not self.stream:
+            self.stream, self.binding = stream, None
         if len(self._streams) > _MAX_STREAM_COUNT:
             del self._streams[next(iter(self._streams))]
 

@@ -39,6 +39,10 @@ class PoseStream:
         self._bindings = [camera_binding, *bindings.values()]
         return camera_binding
 
+    def hold_positions(self) -> None:
+        for binding in self._bindings:
+            binding.hold_position()
+
     def clear_bindings(self) -> None:
         self._bindings.clear()
 

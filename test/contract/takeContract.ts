@@ -72,6 +72,15 @@ export function describeTakeContract(getAddon: () => AddonUnderTest) {
       expect(await stopTake(takeId, 60)).toMatchObject({ take: { frameCount: 25 } });
     });
 
+    test('completes a take from resent poses after control is released', async () => {
+      const takeId = await client.startTake();
+      await client.runCommand({ type: 'releaseControl' });
+
+      client.sendPoses(range(1, 61), { takeId });
+
+      expect(await stopTake(takeId, 60)).toMatchObject({ take: { frameCount: 25 } });
+    });
+
     test('starts a take while the previous one still lacks poses', async () => {
       await stopTake(await client.startTake(), 60);
 

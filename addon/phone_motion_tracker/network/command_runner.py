@@ -90,8 +90,10 @@ class CommandRunner:
         session, command = request.session, request.command
         if not isinstance(command, messages.StopPreview):
             self._sessions.check_not_busy(session.device)
-        if isinstance(command, messages.StartTake) and session is not self._sessions.control_owner:
-            raise ProtocolError("starting a take needs acquire_control first", "control_required")
+        if isinstance(command, messages.StartTake):
+            if session is not self._sessions.control_owner:
+                raise ProtocolError("starting a take needs acquire_control first", "control_required")
+            session.take_endpoint = request.endpoint
         match command:
             case messages.AcquireControl():
                 self._sessions.acquire_control(session, command.stream_id)

@@ -97,10 +97,12 @@ class Dispatcher:
             self._sessions.acquire_control(session, str(uuid.uuid4()))
         match message:
             case Pose():
-                if session is self._sessions.control_owner:
+                # A resent pose needs no control, because a take can still be saving after its release.
+                if message.take_id is not None:
                     self._pending_poses.append(message)
-                    if message.take_id is None:
-                        self.pose_rate.count_event(session.device.key)
+                elif session is self._sessions.control_owner:
+                    self._pending_poses.append(message)
+                    self.pose_rate.count_event(session.device.key)
             case Ping():
                 endpoint.send(encode_pong(message.ping_number))
             case PreviewAck():

@@ -23,6 +23,8 @@ class Session:
     supports_extension: bool = False
     websocket: WebSocketConnection | None = None
     udp_endpoint: UdpEndpoint | None = None
+    # Sent the newest start command. The close of an older WebSocket must not end that take.
+    take_endpoint: Endpoint | None = None
     # Encoded replies by requestId, oldest first.
     cached_replies: dict[str, str] = field(default_factory=dict)
     published_revision: int | None = None
@@ -70,7 +72,7 @@ class SessionRegistry:
         session.websocket = None
         self.stop_preview(session)
         # Control outlasts the WebSocket, so that a quick reconnect leaves the camera where it is.
-        if session is self.control_owner:
+        if session is self.control_owner and endpoint is session.take_endpoint:
             self._scene.interrupt_take()
 
     def end_session(self, device_key: str) -> None:

@@ -80,11 +80,20 @@ class ControlTest(ServerTestCase):
 
     def test_a_closed_websocket_interrupts_the_take_and_keeps_control(self):
         client = self.connect_controlling_client(WebSocketClient)
+        client.run_command("rec", on=True, fps=24, name="Take 1")
 
         client.socket.close()
         self.create_client().wait_until(lambda: self.scene.interrupt_take.called)
 
         self.scene.end_control.assert_not_called()
+
+    def test_replacing_a_stale_websocket_keeps_a_take_that_started_over_udp(self):
+        self.connect_controlling_client(WebSocketClient)
+        self.connect_controlling_client(UdpClient).run_command("rec", on=True, fps=24, name="Take 1")
+
+        self.connect_client(WebSocketClient)
+
+        self.scene.interrupt_take.assert_not_called()
 
     def test_the_same_device_replaces_its_stale_websocket(self):
         stale_client = self.connect_controlling_client(WebSocketClient)

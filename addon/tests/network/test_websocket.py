@@ -140,6 +140,7 @@ class FramingTest(ServerTestCase):
         self.assertEqual(self.wait_for_close_code(), 1002)
 
     def test_drops_a_client_that_stops_reading(self):
+        self.client.run_command("rec", on=True, fps=24, name="Take 1")
         self.scene.run_command.side_effect = ProtocolError("x" * 1_000_000)
 
         for _ in range(40):

@@ -33,7 +33,7 @@ export class CommandRunner {
 
   handlePose(pose: Pose, session: Session): void {
     this.grantImplicitControl(session);
-    if (this.getControlOwner(session) === 'self') this.addon.scene.applyPose(pose);
+    if (pose.takeId !== undefined || this.getControlOwner(session) === 'self') this.addon.scene.applyPose(pose);
   }
 
   handleCommand(command: AppCommand, request: Envelope, session: Session, endpoint: Endpoint): void {

@@ -26,6 +26,7 @@ export class ControlStore {
   /** One stream for each opening of the screen, so that a reconnect resumes it. */
   private streamId: string | null = null;
   private cancelAcquisition: (() => void) | null = null;
+  private cancelRelease: (() => void) | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     makeAutoObservable(this, {}, STORE_OPTIONS);
@@ -54,16 +55,18 @@ export class ControlStore {
     return tracker.isScreenOpen && connection.supportsExtension && !connection.playback && !this.isAcquired;
   }
 
-  addSubscriptions(): Unsubscribe[] {
+  /** The add-on can still report control after Tracking closed during an outage, or after an app kill. */
+  private get needsRelease(): boolean {
     const { connection, tracker } = this.dependencies;
+    const isReportedOwner = connection.isLive && connection.scene?.controlOwner === 'self';
+    return !tracker.isScreenOpen && (this.streamId !== null || isReportedOwner);
+  }
+
+  addSubscriptions(): Unsubscribe[] {
+    const { connection } = this.dependencies;
     return [
       reaction(() => this.needsAcquisition, this.updateAcquisition),
-      reaction(
-        () => tracker.isScreenOpen,
-        (isOpen) => {
-          if (!isOpen) this.releaseControl();
-        },
-      ),
+      reaction(() => this.needsRelease, this.updateRelease),
       reaction(
         () => connection.scene?.controlOwner,
         (owner) => {
@@ -71,6 +74,7 @@ export class ControlStore {
         },
       ),
       () => this.cancelAcquisition?.(),
+      () => this.cancelRelease?.(),
     ];
   }
 
@@ -84,8 +88,10 @@ export class ControlStore {
     );
   }
 
-  private releaseControl(): void {
-    if (this.streamId !== null) void this.dependencies.link.sendCommand({ type: 'releaseControl' });
+  private updateRelease(needsRelease: boolean): void {
+    this.cancelRelease?.();
+    if (!needsRelease) return;
+    this.cancelRelease = repeatCommand(this.dependencies.link, { type: 'releaseControl' });
     this.streamId = null;
     this.isAcquired = false;
   }

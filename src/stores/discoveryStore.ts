@@ -15,7 +15,7 @@ import { STORE_OPTIONS } from './storeOptions';
 /** Two announcement intervals. */
 const SCAN_DURATION_MS = 4000;
 
-export interface DiscoveryResult {
+interface DiscoveryResult {
   computer: DiscoveredComputer;
   savedProfile: ConnectionProfile | null;
   /** The saved profile has an earlier address of this computer. */

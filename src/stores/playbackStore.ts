@@ -28,6 +28,7 @@ interface Dependencies {
 export class PlaybackStore {
   /** The newest frame that the scrubber asked for, until Blender has accepted it. */
   private seekFrame: number | null = null;
+  private lastRequest: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly dependencies: Dependencies) {
     makeAutoObservable(this, {}, STORE_OPTIONS);
@@ -92,9 +93,12 @@ export class PlaybackStore {
     await this.sendCommand({ type: 'stopPlayback' });
   }
 
+  /** Waits for the previous command, whose resent datagram could otherwise restart a stopped playback. */
   private async sendCommand(command: Command): Promise<boolean> {
     const { link, notices } = this.dependencies;
-    const result = await link.sendCommand(command);
+    const request = this.lastRequest.then(() => link.sendCommand(command));
+    this.lastRequest = request;
+    const result = await request;
     if (result.status !== 'ok') {
       const title = command.type === 'playTake' ? 'Couldn’t play the take' : 'Couldn’t go back to live';
       notices.showNotice(createFailureNotice(title, result, () => void this.sendCommand(command)));

@@ -35,15 +35,16 @@ export class PoseStore {
   hasPose = false;
   private joysticks = NEUTRAL_JOYSTICKS;
   private pipeline = new MotionPipeline();
+  private latestSample: TrackerSample | null = null;
   private latestPose: PoseMessage | null = null;
   private nextSequenceNumber = 0;
   private recenterCount = 0;
   private readonly events = new EventEmitter<{ pose: [PoseMessage] }>();
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'controls' | 'latestPose' | 'nextSequenceNumber'>(
+    makeAutoObservable<this, 'controls' | 'latestSample' | 'latestPose' | 'nextSequenceNumber'>(
       this,
-      { controls: computed({ keepAlive: true }), latestPose: false, nextSequenceNumber: false },
+      { controls: computed({ keepAlive: true }), latestSample: false, latestPose: false, nextSequenceNumber: false },
       STORE_OPTIONS,
     );
   }
@@ -70,7 +71,7 @@ export class PoseStore {
   addSubscriptions(): Unsubscribe[] {
     const { services, tracker } = this.dependencies;
     return [
-      services.tracker.addSampleListener(this.processSample),
+      services.tracker.addSampleListener(this.handleSample),
       reaction(() => tracker.isScreenOpen, this.resetPipeline),
       reaction(() => tracker.isSessionRunning && !tracker.isInterrupted, this.handleSessionChange),
     ];
@@ -88,6 +89,8 @@ export class PoseStore {
   recenterCamera(): void {
     this.pipeline.recenter();
     this.recenterCount += 1;
+    // A take starts at the latest pose, which must not precede the Recenter.
+    if (this.latestSample) this.processSample(this.latestSample);
   }
 
   setHolding(isHolding: boolean): void {
@@ -105,17 +108,21 @@ export class PoseStore {
 
   private handleSessionChange(): void {
     this.pipeline.markDiscontinuity();
+    this.latestSample = null;
     this.latestPose = null;
     this.hasPose = false;
     this.isHolding = false;
     this.joysticks = NEUTRAL_JOYSTICKS;
   }
 
+  private handleSample(sample: TrackerSample): void {
+    if (sample.timestampSeconds > (this.latestSample?.timestampSeconds ?? -Infinity)) this.processSample(sample);
+  }
+
   private processSample(sample: TrackerSample): void {
     const { control, lens, link, settings } = this.dependencies;
     const { timestampSeconds } = sample;
-    const isNewSample = timestampSeconds > (this.latestPose?.timestampSeconds ?? -Infinity);
-    const cameraPose = isNewSample ? this.pipeline.processSample(sample, this.controls) : null;
+    const cameraPose = this.pipeline.processSample(sample, this.controls);
     if (!cameraPose) return;
 
     const pose: PoseMessage = {
@@ -128,6 +135,7 @@ export class PoseStore {
       ...lens.getPoseValues(timestampSeconds),
     };
     if (control.hasControl) link.sendPose(pose);
+    this.latestSample = sample;
     this.latestPose = pose;
     this.hasPose = true;
     this.events.emit('pose', pose);

@@ -17,7 +17,7 @@ export interface PreflightResult {
   fix?: PreflightFix;
 }
 
-export interface PreflightInputs {
+interface PreflightInputs {
   profile: ConnectionProfile;
   network: NetworkStatus;
   networkName: string | null;

@@ -25,6 +25,7 @@ const MAX_TAKE_SECONDS = 30 * 60;
 const COUNTDOWN_SECONDS = 3;
 /** Ends a take that is waiting for its minimum length when the tracker delivers no more samples. */
 const STOP_TIMEOUT_MS = 1000;
+const START_FAILURE_TITLE = 'Couldn’t start recording';
 
 export type RecordingPhase = 'idle' | 'countdown' | 'recording' | 'saving';
 export type RecordBlocker = ControlBlocker | 'noPose' | 'saving';
@@ -129,16 +130,23 @@ export class RecordingStore {
 
   private continueCountdown(remainingSeconds: number): void {
     this.countdownSeconds = remainingSeconds;
-    this.dependencies.services.haptics.playFeedback(remainingSeconds > 0 ? 'selection' : 'impact');
-    if (remainingSeconds > 0) this.timer.startTimeout(() => this.continueCountdown(remainingSeconds - 1), 1000);
-    else this.beginTake();
+    if (remainingSeconds > 0) {
+      this.dependencies.services.haptics.playFeedback('selection');
+      this.timer.startTimeout(() => this.continueCountdown(remainingSeconds - 1), 1000);
+    } else {
+      this.beginTake();
+    }
   }
 
   private beginTake(): void {
-    const { connection, poses, services, settings, takes } = this.dependencies;
+    const { connection, notices, poses, services, settings, takes } = this.dependencies;
     const firstPose = poses.getLatestPose();
-    if (!firstPose || !connection.profile) return;
+    if (!firstPose || !connection.profile) {
+      notices.showNotice({ kind: 'error', title: START_FAILURE_TITLE, message: 'Tracking was interrupted.' });
+      return;
+    }
 
+    services.haptics.playFeedback('impact');
     const {
       id: takeId,
       name,
@@ -182,7 +190,7 @@ export class RecordingStore {
       this.openTake = null;
       this.timer.cancel();
       takes.deleteTake(take.takeId);
-      notices.showNotice(createFailureNotice('Couldn’t start recording', result));
+      notices.showNotice(createFailureNotice(START_FAILURE_TITLE, result));
     } else if (settings.values.stopAtRangeEnd && result.remainingRangeSeconds) {
       take.stopAfterSeconds = Math.min(take.stopAfterSeconds, Math.max(result.remainingRangeSeconds, MIN_TAKE_SECONDS));
     }

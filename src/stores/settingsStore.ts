@@ -8,8 +8,8 @@ import type { VersionedFile } from '@/storage/versionedFile';
 
 import { STORE_OPTIONS } from './storeOptions';
 
-export type NumberSettingName = keyof typeof SETTING_RANGES;
-export type SettingOptions = Omit<Settings, NumberSettingName | 'presetId' | 'modified'>;
+type NumberSettingName = keyof typeof SETTING_RANGES;
+type SettingOptions = Omit<Settings, NumberSettingName | 'presetId' | 'modified'>;
 
 const PRESET_SETTING_NAMES: readonly NumberSettingName[] = ['sensitivity', 'smoothing', 'positionScale'];
 

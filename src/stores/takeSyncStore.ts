@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableShallow, reaction } from 'mobx';
 
 import type { AddonLink, PoseMessage } from '@/link/addonLink';
-import type { CommandFailure, CommandReply } from '@/link/commands';
+import type { CommandFailure, CommandReply, CommandResult } from '@/link/commands';
 import type { Unsubscribe } from '@/services/subscription';
 import type { Take, TakeFailureReason } from '@/storage/take';
 
@@ -12,7 +12,7 @@ import type { NoticeStore } from './noticeStore';
 import { STORE_OPTIONS } from './storeOptions';
 import type { TakeStore } from './takeStore';
 
-export interface EndedRecording {
+interface EndedRecording {
   poses: readonly PoseMessage[];
   /** Null when the take was stopped on purpose. */
   failureReason: TakeFailureReason | null;
@@ -44,12 +44,13 @@ export class TakeSyncStore {
   }
 
   addSubscriptions(): Unsubscribe[] {
-    const { connection } = this.dependencies;
+    const { connection, takes } = this.dependencies;
     return [
+      reaction(() => takes.all, this.discardFinishedRecordings),
       reaction(
-        () => connection.isLive && connection.state.issue === null,
-        (isResponding) => {
-          if (isResponding) void this.reconcileTakes();
+        () => connection.isLive && connection.state.issue === null && connection.scene?.controlOwner !== 'other',
+        (acceptsCommands) => {
+          if (acceptsCommands) void this.reconcileTakes();
         },
       ),
     ];
@@ -63,15 +64,13 @@ export class TakeSyncStore {
   /** Does nothing unless the take's `stopPending` is set. */
   async saveTake(takeId: string): Promise<void> {
     const { link, takes } = this.dependencies;
-    const take = takes.getTake(takeId);
-    if (!take?.stopPending || this.savingTakeIds.has(takeId)) return;
+    if (!takes.getTake(takeId)?.stopPending || this.savingTakeIds.has(takeId)) return;
 
     this.savingTakeIds.add(takeId);
     const recording = this.recordings.get(takeId);
     await recording?.startRequest;
-    const result = await completeTake(link, takeId, recording?.poses ?? []);
-    if (result.status === 'ok') this.handleSaveReply(take, result);
-    else this.handleSaveFailure(take, result);
+    this.handleSaveResult(takeId, await completeTake(link, takeId, recording?.poses ?? []));
+    await this.sendPendingName(takeId);
   }
 
   /** Does nothing unless the take's `renamePending` is set, which stays set until Blender has the name. */
@@ -89,9 +88,24 @@ export class TakeSyncStore {
       (take) => take.status !== 'recording' && (take.stopPending || take.renamePending) && connection.isSourceOf(take),
     );
     for (const take of pendingTakes) {
-      await this.saveTake(take.id);
-      await this.sendPendingName(take.id);
+      if (take.stopPending) await this.saveTake(take.id);
+      else await this.sendPendingName(take.id);
     }
+  }
+
+  private discardFinishedRecordings(): void {
+    for (const takeId of this.recordings.keys()) {
+      if (!this.dependencies.takes.getTake(takeId)?.stopPending) this.recordings.delete(takeId);
+    }
+  }
+
+  private handleSaveResult(takeId: string, result: CommandResult): void {
+    this.savingTakeIds.delete(takeId);
+    // The operator can rename or delete a take while it is saving.
+    const take = this.dependencies.takes.getTake(takeId);
+    if (!take) return;
+    if (result.status === 'ok') this.handleSaveReply(take, result);
+    else this.handleSaveFailure(take, result);
   }
 
   private handleSaveReply(take: Take, { savedTake, take: summary }: CommandReply): void {
@@ -101,8 +115,6 @@ export class TakeSyncStore {
     const isTruncated = summary !== undefined && summary.durationSeconds < take.durationMs / 1000 - 2 / take.fps;
     const isComplete = wasStoppedOnPurpose && !isTruncated;
 
-    this.savingTakeIds.delete(take.id);
-    this.recordings.delete(take.id);
     takes.updateTake(take.id, {
       ...savedTake,
       status: isComplete ? 'saved' : 'failed',
@@ -119,17 +131,20 @@ export class TakeSyncStore {
 
   private handleSaveFailure(take: Take, failure: CommandFailure): void {
     const { connection, notices, takes } = this.dependencies;
+    const errorCode = failure.status === 'error' ? failure.errorCode : null;
+    // Another profile can lead to another Blender, also on the same computer.
+    const isOtherBlender = errorCode === 'take_not_found' && take.profileId !== connection.profile?.id;
     // A base add-on's stop command names no take, so repeating it later could stop a different one.
+    const isRepeatableTimeout = failure.status === 'timeout' && connection.supportsExtension;
     const stopPending =
-      failure.status === 'disconnected' || (failure.status === 'timeout' && connection.supportsExtension);
-
-    this.savingTakeIds.delete(take.id);
-    if (!stopPending) this.recordings.delete(take.id);
+      failure.status === 'disconnected' || errorCode === 'busy' || isOtherBlender || isRepeatableTimeout;
     takes.updateTake(take.id, {
       status: 'failed',
       failureReason: take.failureReason ?? SAVE_FAILURE_REASONS[failure.status],
       stopPending,
     });
+    if (isOtherBlender) return;
+
     const retrySave = stopPending ? (): void => void this.saveTake(take.id) : undefined;
     notices.showNotice(
       failure.status === 'disconnected'

@@ -14,7 +14,7 @@ import type { PhoneStore } from './phoneStore';
 import { STORE_OPTIONS } from './storeOptions';
 
 /** `covered` means that another screen is on top of Tracking. */
-export type TrackingScreenState = 'closed' | 'covered' | 'visible';
+type TrackingScreenState = 'closed' | 'covered' | 'visible';
 
 interface Dependencies {
   phone: PhoneStore;

@@ -65,6 +65,30 @@ test('a disconnect cancels the countdown without a take', async () => {
   expect(takes.all).toEqual([]);
 });
 
+test('a countdown that ends without a pose says why no take started', async () => {
+  const { notices, recording, services, settings } = await createLiveFixture();
+  settings.setOptions({ countdownEnabled: true });
+  recording.startRecording();
+
+  services.tracker.emitSessionEvent({ type: 'interrupted' });
+  await advanceTime(3000);
+
+  expect(notices.latestNotice.message).toBe('Tracking was interrupted.');
+});
+
+test('a take that follows Recenter at once starts at the origin', async () => {
+  const { addon, emitSamples, poses, recording, services } = await createLiveFixture();
+  services.tracker.emitSample({ position: [0.1, 0, 0] });
+
+  poses.recenterCamera();
+  recording.startRecording();
+  await emitSamples(0.1);
+
+  const [{ firstSequenceNumber }] = addon.getMessages('rec');
+  const firstPose = addon.getMessages('pose').find((pose) => pose.sequenceNumber === firstSequenceNumber);
+  expect(firstPose).toMatchObject({ position: [0, 0, 0], recenterCount: 1 });
+});
+
 test('a refused start leaves no take and says why', async () => {
   const { addon, notices, recording, takes } = await createLiveFixture();
   addon.failNextCommand('rec', 'no_camera', 'scene.camera is None');

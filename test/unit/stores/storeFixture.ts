@@ -57,4 +57,11 @@ export async function createLiveFixture(options = {}) {
   return fixture;
 }
 
+/** Tracking is open, and a take of one second is saved. */
+export async function createTakeFixture(options = {}) {
+  const fixture = await createLiveFixture(options);
+  return { ...fixture, take: await fixture.recordTake(1) };
+}
+
 export const LEGACY_ADDON = { addonOptions: { transports: ['udp'], supportsExtension: false } };
+export const UDP_PROFILE = { profileFields: { transport: 'udp' } };

@@ -1,6 +1,5 @@
-import { advanceTime, createLiveFixture, launchApp } from './storeFixture';
-
-const UDP_PROFILE = { profileFields: { transport: 'udp' } };
+import { FakeAddon } from '../../fakes/addon/fakeAddon';
+import { advanceTime, createLiveFixture, launchApp, PROFILE_FIELDS, UDP_PROFILE } from './storeFixture';
 
 /** The open take has 49 keys at 24 FPS. */
 async function createRecordingFixture(options = {}) {
@@ -104,4 +103,68 @@ test('an offline rename reaches Blender after the reconnect', async () => {
   await advanceTime(5000);
 
   expect(addon.getTakes()[0].name).toBe('Push in');
+});
+
+describe('a take that is still resending poses', () => {
+  async function createSavingFixture() {
+    const fixture = await createRecordingFixture(UDP_PROFILE);
+    fixture.services.sockets.dropFilter = () => true;
+    await fixture.emitSamples(1);
+    fixture.services.sockets.dropFilter = null;
+    fixture.recording.stopRecording();
+    return fixture;
+  }
+
+  test('is saved whole when Tracking closes', async () => {
+    const { takes, tracker } = await createSavingFixture();
+
+    tracker.setScreenState('closed');
+    await advanceTime(1000);
+
+    expect(takes.all[0]).toMatchObject({ status: 'saved', frameCount: 73 });
+  });
+
+  test('gets its new name in Blender once it is saved', async () => {
+    const { addon, review, takes } = await createSavingFixture();
+    addon.failNextCommand('rename_take', 'take_not_found');
+
+    void review.renameTake(takes.all[0].id, 'Push in');
+    await advanceTime(1000);
+
+    expect(addon.getTakes()[0].name).toBe('Push in');
+  });
+
+  test('is not announced as saved after it is deleted', async () => {
+    const { notices, takes } = await createSavingFixture();
+
+    takes.deleteTake(takes.all[0].id);
+    await advanceTime(1000);
+
+    expect(notices.latestNotice).toBeNull();
+  });
+});
+
+test('a pending take is saved after a visit to a second Blender on the same computer', async () => {
+  const { connection, profile, profiles, services, takes } = await createRecordingFixture();
+  new FakeAddon(services.sockets, { port: 9010 }).start();
+  const secondProfile = profiles.createProfile({ ...PROFILE_FIELDS, port: 9010 });
+  connection.connectProfile(secondProfile.id);
+  await advanceTime(1000);
+
+  connection.connectProfile(profile.id);
+  await advanceTime(1000);
+
+  expect(takes.all[0]).toMatchObject({ frameCount: 49, stopPending: false });
+});
+
+test('a take that is refused as busy is saved when the other phone releases control', async () => {
+  const { addon, recording, takes } = await createRecordingFixture();
+  addon.busy = true;
+  recording.stopRecording();
+  await advanceTime(1000);
+
+  addon.busy = false;
+  await advanceTime(1000);
+
+  expect(takes.all[0]).toMatchObject({ status: 'saved', frameCount: 49 });
 });

@@ -26,13 +26,16 @@ class ServerLifecycleTest(RunningAddonTestCase):
 
         self.assertEqual(server_runtime.poll_server(), 0.004)
 
+    def start_server_on_taken_port(self, socket_type, taken_port):
+        with socket.socket(type=socket_type) as other_socket, self.assertRaises(RuntimeError):
+            other_socket.bind((LOOPBACK_HOST, taken_port))
+            self.start_server()
+
     def test_a_taken_port_is_named(self):
         operators.stop_server()
         for socket_type, taken_port in ((socket.SOCK_DGRAM, self.port), (socket.SOCK_STREAM, self.port + 1)):
             with self.subTest(socket_type):
-                with socket.socket(type=socket_type) as other_socket, self.assertRaises(RuntimeError):
-                    other_socket.bind((LOOPBACK_HOST, taken_port))
-                    self.start_server()
+                self.start_server_on_taken_port(socket_type, taken_port)
 
                 self.assertIn(f"Port {taken_port} is in use", server_runtime.get_start_error())
 
@@ -40,9 +43,7 @@ class ServerLifecycleTest(RunningAddonTestCase):
         operators.stop_server()
         for socket_type, taken_port in ((socket.SOCK_DGRAM, self.port), (socket.SOCK_STREAM, self.port + 1)):
             with self.subTest(socket_type):
-                with socket.socket(type=socket_type) as other_socket, self.assertRaises(RuntimeError):
-                    other_socket.bind((LOOPBACK_HOST, taken_port))
-                    self.start_server()
+                self.start_server_on_taken_port(socket_type, taken_port)
 
                 self.assertTrue(are_ports_free(self.port))
 

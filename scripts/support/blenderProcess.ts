@@ -10,7 +10,7 @@ const ADDON_MODULE_NAME = 'phone_motion_tracker';
 // Unlike `--addons`, this also creates the add-on's preferences.
 const ENABLE_ADDON_EXPRESSION = `import addon_utils; addon_utils.enable("${ADDON_MODULE_NAME}", default_set=True, persistent=True)`;
 
-export interface BlenderOptions {
+interface BlenderOptions {
   scriptPath: string;
   /** Passed after `--`. */
   scriptArguments?: readonly string[];
@@ -22,7 +22,7 @@ export interface BlenderOptions {
   userDirectory?: string;
 }
 
-export interface BlenderProcess {
+interface BlenderProcess {
   /** The caller must consume `stdout` and `stderr`, or Blender blocks on a full pipe. */
   child: ChildProcessWithoutNullStreams;
   /** Resolves after cleanup, to the exit code, or to null when a signal ended Blender. */

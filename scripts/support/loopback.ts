@@ -5,7 +5,7 @@ import { createServer, type Server } from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-export interface PortPair {
+interface PortPair {
   port: number;
   udpSocket: Socket;
   /** Listens on `port + 1`. */

@@ -10,7 +10,7 @@ import {
 } from './rotations';
 import type { Quaternion, Vector3 } from './types';
 
-export interface HorizonAngles {
+interface HorizonAngles {
   /**
    * In [−π, π]. Positive when the camera's right side is raised. The horizon then appears rotated clockwise by this
    * angle, which is the positive direction of a view's `rotate` transform.

@@ -3,7 +3,7 @@ import { clamp } from 'remeda';
 
 import type { Quaternion, Vector3 } from './types';
 
-export const IDENTITY_ROTATION: Readonly<Quaternion> = [0, 0, 0, 1];
+const IDENTITY_ROTATION: Readonly<Quaternion> = [0, 0, 0, 1];
 export const ZERO_VECTOR: Readonly<Vector3> = [0, 0, 0];
 
 /** `rotation = Ry(headingRadians) · swing`. Unlike Euler angles, this is stable when looking straight up or down. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { TRANSPORT_PREFERENCES } from '@/link/addonLink';
+import { MAX_PORT, MIN_PORT } from '@/link/constants';
 
 export const MAX_PROFILE_NAME_LENGTH = 40;
 
@@ -8,7 +9,7 @@ export const profileSchema = z.object({
   id: z.string().min(1),
   name: z.string().min(1),
   host: z.ipv4(),
-  port: z.int().min(1024).max(65535),
+  port: z.int().min(MIN_PORT).max(MAX_PORT),
   transport: z.enum(TRANSPORT_PREFERENCES),
   lastConnectedAt: z.iso.datetime().nullable(),
   addonVersion: z.string().nullable(),

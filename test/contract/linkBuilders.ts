@@ -2,7 +2,7 @@ import type { AddonLink, LinkEvents, PoseMessage } from '@/link/addonLink';
 
 export const POSE_RATE_HZ = 60;
 
-export type RecordedEvents = { [Name in keyof LinkEvents]: LinkEvents[Name][] };
+type RecordedEvents = { [Name in keyof LinkEvents]: LinkEvents[Name][] };
 
 export function recordLinkEvents(link: AddonLink): RecordedEvents {
   const events: RecordedEvents = { state: [], scene: [], statistics: [], previewFrame: [] };

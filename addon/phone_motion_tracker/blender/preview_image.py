@@ -2,7 +2,9 @@
 
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
+from functools import lru_cache
 from pathlib import Path
+from typing import TYPE_CHECKING
 
 import bpy
 import gpu
@@ -10,6 +12,9 @@ import numpy as np
 from numpy.typing import NDArray
 
 from .scene_settings import get_render_aspect
+
+if TYPE_CHECKING:
+    import OpenImageIO
 
 JPEG_QUALITY = 80
 
@@ -77,15 +82,20 @@ def read_rgb_pixels(offscreen: gpu.types.GPUOffScreen) -> NDArray[np.uint8]:
     return np.dstack([rgba[..., channel] for channel in range(3)])
 
 
-def encode_jpeg(rgb_pixels: NDArray[np.uint8], temporary_path: Path) -> bytes:
-    """Encode through temporary_path, because OpenImageIO's Python module cannot write to memory."""
+@lru_cache(maxsize=1)
+def _create_jpeg_encoder(width: int, height: int) -> "tuple[OpenImageIO.ImageOutput, OpenImageIO.ImageSpec]":
     # Linux distributions package this module apart from Blender, and only the preview needs it.
     import OpenImageIO
 
-    height, width, channel_count = rgb_pixels.shape
-    spec = OpenImageIO.ImageSpec(width, height, channel_count, "uint8")
+    spec = OpenImageIO.ImageSpec(width, height, 3, "uint8")
     spec.attribute("Compression", f"jpeg:{JPEG_QUALITY}")
-    output = OpenImageIO.ImageOutput.create(str(temporary_path))
+    return OpenImageIO.ImageOutput.create("jpeg"), spec
+
+
+def encode_jpeg(rgb_pixels: NDArray[np.uint8], temporary_path: Path) -> bytes:
+    """Encode through temporary_path, because OpenImageIO's Python module cannot write to memory."""
+    height, width, _ = rgb_pixels.shape
+    output, spec = _create_jpeg_encoder(width, height)
     if not (output.open(str(temporary_path), spec) and output.write_image(rgb_pixels) and output.close()):
         raise OSError(f"cannot write {temporary_path}: {output.geterror()}")
     jpeg = temporary_path.read_bytes()

@@ -151,7 +151,7 @@ export class TakeSyncStore {
         ? {
             kind: 'error',
             title: `${take.name} was interrupted`,
-            message: 'Its frames are kept, and saved when Blender is back.',
+            message: 'Keep the app open. It finishes saving when it reconnects.',
           }
         : createFailureNotice(`Couldn’t save ${take.name}`, failure, retrySave),
     );

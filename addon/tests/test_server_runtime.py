@@ -18,8 +18,8 @@ class ServerLifecycleTest(RunningAddonTestCase):
     def test_an_approved_phone_moves_the_camera(self):
         self.assert_camera_follows_client(self.connect_controlling_client())
 
-    def test_polls_every_50_ms_while_idle(self):
-        self.assertEqual(server_runtime.poll_server(), 0.05)
+    def test_polls_every_100_ms_while_idle(self):
+        self.assertEqual(server_runtime.poll_server(), 0.1)
 
     def test_polls_every_4_ms_while_a_phone_has_control(self):
         self.connect_controlling_client()

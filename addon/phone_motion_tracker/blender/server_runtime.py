@@ -21,7 +21,7 @@ from .sidebar import redraw_sidebars
 
 # Just below the 5 ms for which Blender's idle event loop sleeps, so that every iteration polls.
 POLL_INTERVAL_SECONDS = 0.004
-IDLE_POLL_INTERVAL_SECONDS = 0.05
+IDLE_POLL_INTERVAL_SECONDS = 0.1
 # A pose that arrives during Blender's sleep is delayed, and one that arrives during this wait is not. It is about as
 # long as that sleep, which halves the median latency and delays Blender's own input by at most this much.
 POSE_WAIT_SECONDS = 0.004

@@ -24,7 +24,7 @@ DEFAULT_PORT = 9000
 # Bounds the rate of scene_state.
 MAINTENANCE_INTERVAL_SECONDS = 0.1
 # Reading the state takes milliseconds in a large scene.
-IDLE_PUBLISH_INTERVAL_SECONDS = 0.5
+IDLE_PUBLISH_INTERVAL_SECONDS = 1.0
 # One command is usually followed by more.
 IDLE_DELAY_SECONDS = 1.0
 # The app pings every second.

@@ -33,10 +33,10 @@ class ScenePublisherTest(ServerTestCase):
 
         self.assertIn(len(receive_states(client)), (9, 10))
 
-    def test_pushes_twice_a_second_while_idle(self):
+    def test_pushes_once_a_second_while_idle(self):
         client = self.connect_client(WebSocketClient)
 
-        for frame in range(110):
+        for frame in range(250):
             self.set_current_frame(frame)
             self.advance_time(0.01)
 

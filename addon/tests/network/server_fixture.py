@@ -32,7 +32,7 @@ SCENE_STATE = SceneState(
     interrupted_take_id=None,
     playback=None,
 )
-UNUSUAL_NAMES = ("屋上のテイク", "لقطة ٣", 'Zoë\'s "wide" \\ shot', "🎬" * 100, "{0} %s ../x", "ü" * 64)
+UNUSUAL_NAMES = ("屋上のテイク", "لقطة ٣", 'Café\'s "wide" \\ shot', "🎬" * 100, "{0} %s ../x", "ü" * 64)
 
 
 def create_temporary_directory(test):

@@ -25,7 +25,7 @@ export class AccessList {
   }
 
   /** Applies `decision` to every client that was refused. */
-  resolveRequests(decision: 'approved' | 'denied'): void {
+  answerPendingRequests(decision: 'approved' | 'denied'): void {
     this.approvals.forEach((approval, clientId) => {
       if (approval !== 'approved') this.approvals.set(clientId, decision);
     });

@@ -102,11 +102,11 @@ export class FakeAddon {
   }
 
   approveDevice(): void {
-    this.accessList.resolveRequests('approved');
+    this.accessList.answerPendingRequests('approved');
   }
 
   denyDevice(): void {
-    this.accessList.resolveRequests('denied');
+    this.accessList.answerPendingRequests('denied');
   }
 
   failNextCommand(type: AppCommand['type'], errorCode = 'internal_error', message = `${type} failed`): void {

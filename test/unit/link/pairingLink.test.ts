@@ -1,12 +1,12 @@
 import { parsePairingParameters } from '@/link/pairingLink';
 
-const PARAMETERS = { host: '192.168.1.20', port: '9000', name: 'Zoë’s "PC" 🎬', computerId: 'id-1', code: 'k7Qm2x' };
+const PARAMETERS = { host: '192.168.1.20', port: '9000', name: 'Café’s "PC" 🎬', computerId: 'id-1', code: 'k7Qm2x' };
 
 test('reads the parameters of a pairing link and ignores others', () => {
   expect(parsePairingParameters({ ...PARAMETERS, source: 'camera' })).toEqual({
     host: '192.168.1.20',
     port: 9000,
-    computerName: 'Zoë’s "PC" 🎬',
+    computerName: 'Café’s "PC" 🎬',
     computerId: 'id-1',
     pairingCode: 'k7Qm2x',
   });
